@@ -1,0 +1,28 @@
+import type { CalendarDate } from '../rules/time';
+
+export type NotificationKind =
+  'announcement' | 'reminder' | 'note' | 'message' | 'care' | 'payment' | 'attendance' | 'media';
+
+/** What an Inbox item opens. Its child, if any, travels beside it. */
+export type TargetRef =
+  | `day:${CalendarDate}`
+  | `${'album' | 'conversation' | 'announcement' | 'event' | 'homework' | 'subject'}:${string}`
+  | 'notes'
+  | 'payments';
+
+/** Frames that the server sends. */
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'error'; code: string; clientId?: string }
+  /** The user's children, groups or branches changed: read `/me` again and drop what is gone. */
+  | { type: 'access.changed' }
+  | { type: 'attendance.changed'; childId: string; date: CalendarDate }
+  | { type: 'day.changed'; childId: string; date: CalendarDate }
+  | {
+      type: 'notification.new';
+      id: string;
+      kind: NotificationKind;
+      childId: string | null;
+      targetRef: TargetRef;
+    };

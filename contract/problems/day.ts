@@ -1,0 +1,3 @@
+import { defineProblems } from './definition';
+
+export const dayProblems = defineProblems({});
