@@ -1,0 +1,14 @@
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}
+
+declare module '*/generated/glyphs' {
+  const codePoints: Record<string, number>;
+  export default codePoints;
+}
