@@ -12,7 +12,8 @@ export type TargetRef =
 
 /** Frames that the server sends. */
 export type ServerFrame =
-  | { type: 'ready' }
+  /** `quietMs` is how long nothing has been published for this user, so nothing was missed. */
+  | { type: 'ready'; quietMs?: number }
   | { type: 'pong' }
   | { type: 'error'; code: string; clientId?: string }
   /** The user's children, groups or branches changed: read `/me` again and drop what is gone. */
@@ -26,3 +27,6 @@ export type ServerFrame =
       childId: string | null;
       targetRef: TargetRef;
     };
+
+/** Frames that the app sends. */
+export type ClientFrame = { type: 'ping' };
