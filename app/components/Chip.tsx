@@ -1,0 +1,42 @@
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  /** `checkbox` for a filter that toggles, `radio` in a labelled ChipRow, `button` to open a sheet. */
+  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  disabled?: boolean;
+};
+
+export default function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  role = 'button',
+  disabled,
+}: Props) {
+  const tone = selected ? 'amber' : 'ink';
+  const ground = selected ? 'border-amber-to bg-amber-tint' : 'border-line bg-white';
+  const shownIcon = icon ?? (selected && role === 'checkbox' ? 'check' : undefined);
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
+      aria-selected={role === 'tab' ? selected : undefined}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${ground}`}
+    >
+      {shownIcon && <Icon name={shownIcon} size={18} tone={tone} />}
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
