@@ -8,7 +8,8 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: { ...NEUTRALS, ...HUES },
+      // Tailwind's reset paints placeholders in gray-400, which is too faint as it comes.
+      colors: { ...NEUTRALS, ...HUES, gray: { ...HUES.gray, 400: NEUTRALS.muted } },
       maxWidth: { column: `${WIDTHS.column}px`, wide: `${WIDTHS.wide}px` },
     },
   },

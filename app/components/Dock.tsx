@@ -61,7 +61,9 @@ export default function Dock({ state, descriptors, navigation, insets }: BottomT
                 className={`h-8 w-14 items-center justify-center rounded-full ${focused ? 'bg-honey' : 'bg-white'}`}
               >
                 {tabBarIcon?.({ focused, size: 24, color: colorOf(focused ? 'amber' : 'muted') })}
-                <Badge count={count} />
+                <View className="absolute right-2 top-0.5 w-10">
+                  <Badge count={count} />
+                </View>
               </View>
               <Text
                 variant="small"

@@ -18,7 +18,7 @@ export default function OverlayHost() {
   if (hosts.at(-1) !== id) return null;
   return (
     <>
-      {message && <Toast {...message} />}
+      {message && <Toast {...message} atTop={hosts.length > 1} />}
       {question && <Dialog {...question} />}
     </>
   );

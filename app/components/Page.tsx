@@ -19,6 +19,9 @@ export type PageProps = {
   scrollRef?: Ref<ScrollView>;
 };
 
+/** A browser keeps the other tabs' pages behind this one, where the Tab key would reach them. */
+const HIDDEN_WHEN_COVERED = 'web:[[aria-hidden=true]_&]:invisible';
+
 export default function Page({
   children,
   header,
@@ -37,7 +40,7 @@ export default function Page({
   return (
     <View
       role="main"
-      className="flex-1 bg-white"
+      className={`flex-1 bg-white ${HIDDEN_WHEN_COVERED}`}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       {backdrop}

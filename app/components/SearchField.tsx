@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { FONTS } from '../config/fonts';
-import { NEUTRALS } from '../config/tokens';
 import { useKitWords } from '../i18n/words/kit';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -25,7 +24,6 @@ export default function SearchField({ value, onChange, placeholder }: Props) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={NEUTRALS.muted}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
@@ -34,7 +32,7 @@ export default function SearchField({ value, onChange, placeholder }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 text-[16px] text-ink web:outline-none"
+        className="min-h-12 min-w-0 flex-1 text-[16px] text-ink placeholder:text-muted web:outline-none"
         style={FONTS.regular}
       />
       {value !== '' && (

@@ -26,7 +26,7 @@ export default function Shortcut({ icon, label, hue, onPress, badge, disabled }:
       className="grow items-center gap-1"
     >
       <View>
-        <IconSquare icon={icon} hue={hue} size={52} />
+        <IconSquare icon={icon} hue={hue} size={48} />
         <Badge count={badge} />
       </View>
       <Text variant="small" tone="ink" center>

@@ -9,8 +9,8 @@ import Touchable from './Touchable';
 /** Clears the dock and a page's footer. */
 const LIFT = 96;
 
-export default function Toast({ text, action, failed }: ToastMessage) {
-  const { bottom } = useSafeAreaInsets();
+export default function Toast({ text, action, failed, atTop }: ToastMessage & { atTop: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
   const handleAction = () => {
     dismissToast();
     action?.onPress();
@@ -18,7 +18,7 @@ export default function Toast({ text, action, failed }: ToastMessage) {
   return (
     <View
       className="absolute inset-x-4 z-20 items-center"
-      style={[styles.through, { bottom: bottom + LIFT }]}
+      style={[styles.through, atTop ? { top: top + 12 } : { bottom: bottom + LIFT }]}
     >
       <View
         role={failed ? 'alert' : 'status'}

@@ -46,7 +46,11 @@ async function writeSubsets(name, source, text) {
   const subsetFont = require('subset-font');
   const font = fs.readFileSync(require.resolve(source));
   for (const [extension, targetFormat] of Object.entries({ ttf: 'sfnt', woff2: 'woff2' })) {
-    const subset = await subsetFont(font, text, { targetFormat, noLayoutClosure: true });
+    const subset = await subsetFont(font, text, {
+      targetFormat,
+      noLayoutClosure: true,
+      noHinting: true,
+    });
     fs.writeFileSync(path.join(OUT, `${name}.${extension}`), subset);
   }
 }

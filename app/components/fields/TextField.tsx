@@ -1,7 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '../../config/fonts';
-import { NEUTRALS } from '../../config/tokens';
 import { useKitWords } from '../../i18n/words/kit';
 import Icon, { type IconName } from '../Icon';
 import IconButton from '../IconButton';
@@ -94,8 +93,7 @@ export default function TextField({
           readOnly={disabled}
           multiline={multiline}
           secureTextEntry={secret && !revealed}
-          placeholderTextColor={NEUTRALS.muted}
-          className={`min-w-0 flex-1 pr-2 text-[16px] text-ink web:outline-none ${multiline ? 'min-h-28 py-3' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 pr-2 text-[16px] text-ink placeholder:text-muted web:outline-none ${multiline ? 'min-h-28 py-3' : 'min-h-12'}`}
           style={[FONTS.regular, multiline && { textAlignVertical: 'top' }]}
         />
         {secret && (
