@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+/** Everything kept for a user has this prefix, so two people never share a row. */
+export const prefixOf = (userId: string) => `user.${userId}.`;
+
+const storePrefixOf = (userId: string) => `${prefixOf(userId)}store.`;
+
+/** The stored rows under a prefix, by the rest of their key. */
+export async function readRows(prefix: string) {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const rows = await AsyncStorage.multiGet(keys);
+  return new Map(rows.map(([key, value]) => [key.slice(prefix.length), value ?? 'null']));
+}
+
+let owner: string | null = null;
+let saved = new Map<string, string>();
+const reloaders: (() => void)[] = [];
+
+/**
+ * A store of the signed-in user's. It is filled before their first screen shows, outlives a restart
+ * and is wiped when they sign out. Change it with `setState`.
+ */
+export function createUserStore<State extends object>(
+  name: string,
+  initial: State,
+): UseBoundStore<StoreApi<State>> {
+  const stored = (): State => ({ ...initial, ...JSON.parse(saved.get(name) ?? '{}') });
+  const store = create<State>(stored);
+  store.subscribe((state) => {
+    const text = JSON.stringify(state);
+    if (!owner || text === (saved.get(name) ?? JSON.stringify(initial))) return;
+    saved.set(name, text);
+    void AsyncStorage.setItem(storePrefixOf(owner) + name, text);
+  });
+  reloaders.push(() => store.setState(stored(), true));
+  return store;
+}
+
+function switchTo(userId: string | null, rows: Map<string, string>) {
+  owner = userId;
+  saved = rows;
+  reloaders.forEach((reload) => reload());
+}
+
+export async function openUserStores(userId: string) {
+  switchTo(userId, await readRows(storePrefixOf(userId)));
+}
+
+/** Empties the stores and removes every row of the user's, cached queries included. */
+export async function wipeUserRows(userId: string) {
+  switchTo(null, new Map());
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(userId))));
+}
