@@ -57,3 +57,6 @@ type PartOfCall<Key extends RouteKey> = { [Name in keyof Call<Key>]?: Partial<Ca
 /** Every query of a route, or those that match: `invalidate(route, { params: { id } })`. */
 export const invalidate = <Key extends ReadRoute>(route: Key, matching?: PartOfCall<Key>) =>
   invalidateWhere({ queryKey: matching ? [route, matching] : [route] });
+
+/** For pull to refresh on a page that is made of many queries. */
+export const refetchVisible = () => queryClient.refetchQueries({ type: 'active' });

@@ -1,0 +1,12 @@
+import type { Area } from '../area';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Homework: undefined;
+      HomeworkDetail: { homeworkId: string };
+    }
+  }
+}
+
+export default {} satisfies Area;

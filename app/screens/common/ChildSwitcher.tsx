@@ -1,0 +1,29 @@
+import { fullName } from '@kp/contract/rules/names';
+import { useState } from 'react';
+import ChoiceSheet from '../../components/ChoiceSheet';
+import Portrait from '../../components/Portrait';
+import { useAccountWords } from '../../i18n/words/account';
+import { chooseChild, useChosenChild } from '../../stores/chosenChild';
+import { useMe } from '../../stores/session';
+
+/** The chosen child's portrait, which opens the list of linked children. */
+export default function ChildSwitcher() {
+  const t = useAccountWords();
+  const { children } = useMe();
+  const child = useChosenChild();
+  const [choosing, setChoosing] = useState(false);
+  if (!child) return null;
+  return (
+    <>
+      <Portrait name={child.firstName} label={t('switchChild')} onPress={() => setChoosing(true)} />
+      <ChoiceSheet
+        visible={choosing}
+        title={t('switchChild')}
+        options={children.map((linked) => ({ value: linked.id, label: fullName(linked) }))}
+        value={child.id}
+        onChoose={chooseChild}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}

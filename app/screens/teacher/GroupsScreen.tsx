@@ -1,0 +1,13 @@
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import { useShellWords } from '../../i18n/words/shell';
+import { useBack } from '../common/routing';
+
+export default function GroupsScreen() {
+  const t = useShellWords();
+  return (
+    <Page>
+      <PageHeader title={t('Groups')} onBack={useBack()} />
+    </Page>
+  );
+}
