@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
+import { preloadWhenIdle, type Loader } from '../screens/common/deferred';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
-import { screensFor } from './area';
+import { loadersOf, screensFor } from './area';
 import catalogue from './areas/catalogue';
 import entry from './areas/entry';
 import { stateOf, TABS_ROUTE, wantPath, type LinkConfig } from './links';
@@ -25,6 +27,8 @@ function resolve(path: string, config: LinkConfig) {
   return stackOf('Welcome', 'SignIn');
 }
 
-export default function GuestNavigator() {
+/** `next` is the code that signing in will need. */
+export default function GuestNavigator({ next }: { next: Loader<unknown> }) {
+  useEffect(() => preloadWhenIdle([...loadersOf(SCREENS), next]), [next]);
   return <Navigator audience="guest" screens={SCREENS} resolve={resolve} />;
 }

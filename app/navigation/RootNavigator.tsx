@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
 import { preload } from '../screens/common/deferred';
 import { untilNextContact } from '../services/account';
-import { whenIdle } from '../services/idle';
 import { currentUser, useSession } from '../stores/session';
 import DeferredScreen from './DeferredScreen';
 import GuestNavigator from './GuestNavigator';
@@ -24,9 +22,7 @@ export default function RootNavigator() {
   const userId = useSession((session) => session.user?.id);
   const mustChangePassword = useSession((session) => session.user?.mustChangePassword);
 
-  useEffect(() => whenIdle(() => preload(loadSignedIn).catch(untilNextContact)), []);
-
-  if (!userId) return <GuestNavigator />;
+  if (!userId) return <GuestNavigator next={loadSignedIn} />;
   return mustChangePassword ? (
     <DeferredScreen key="password" load={loadNewPassword} props={{}} />
   ) : (

@@ -1,16 +1,13 @@
 import type { Role } from '@kp/contract/api/values';
 import { useEffect, useMemo } from 'react';
 import { startLiveData } from '../queries/lifecycle';
-import { DeferredPart, preload } from '../screens/common/deferred';
+import { DeferredPart, preloadWhenIdle } from '../screens/common/deferred';
 import { ExtensionsContext } from '../screens/common/extensions';
-import { untilNextContact } from '../services/account';
-import { whenIdle } from '../services/idle';
 import { useMe } from '../stores/session';
-import { screensFor, type Area } from './area';
+import { loadersOf, screensFor, type Area } from './area';
 import { AREAS } from './areas';
 import { stateOf } from './links';
 import Navigator from './Navigator';
-import { isTabOf } from './tabs';
 
 const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
 
@@ -33,16 +30,7 @@ export default function SignedInNavigator() {
   const { screens, background, extensions } = useMemo(() => planFor(role), [role]);
 
   useEffect(() => startLiveData(), []);
-  useEffect(
-    () =>
-      whenIdle(() => {
-        for (const screen of screens) {
-          if ('load' in screen && isTabOf(role, screen.name))
-            preload(screen.load).catch(untilNextContact);
-        }
-      }),
-    [role, screens],
-  );
+  useEffect(() => preloadWhenIdle(loadersOf(screens)), [screens]);
 
   return (
     <ExtensionsContext value={extensions}>

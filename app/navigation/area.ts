@@ -37,3 +37,6 @@ export const screensFor = (areas: Area[], audience: Audience): NamedScreen[] =>
     .flatMap((area) => Object.entries(area.screens ?? {}))
     .map(([name, screen]) => ({ ...screen, name: name as RouteName }))
     .filter((screen) => screen.roles.includes(audience));
+
+export const loadersOf = (screens: NamedScreen[]) =>
+  screens.flatMap((screen) => ('load' in screen ? [screen.load] : []));

@@ -1,6 +1,21 @@
 import { currentLanguage, i18n } from '../i18n/language';
 import { checkConnection } from './connection';
-import { whenIdle } from './idle';
+
+async function keepForOffline({ serviceWorker }: Navigator) {
+  const wasControlled = serviceWorker.controller !== null;
+  // A new release replaces the page at once only while nobody has touched it.
+  serviceWorker.addEventListener('controllerchange', () => {
+    if (wasControlled && navigator.userActivation?.hasBeenActive === false) location.reload();
+  });
+  await serviceWorker.register('/sw.js');
+  const registration = await serviceWorker.ready;
+  new PerformanceObserver((loaded) => {
+    const addresses = loaded.getEntries().map((entry) => entry.name);
+    registration.active?.postMessage(
+      addresses.filter((address) => /\/(assets|catalogue)\//.test(address)),
+    );
+  }).observe({ type: 'resource', buffered: true });
+}
 
 export function startWebApp() {
   const markLanguage = () => (document.documentElement.lang = currentLanguage());
@@ -10,9 +25,7 @@ export function startWebApp() {
   addEventListener('online', checkConnection);
   addEventListener('offline', checkConnection);
   // Browsers give service workers to secure pages only.
-  if (!__DEV__ && isSecureContext) {
-    whenIdle(() => navigator.serviceWorker.register('/sw.js').catch(checkConnection));
-  }
+  if (!__DEV__ && 'serviceWorker' in navigator) keepForOffline(navigator).catch(checkConnection);
 }
 
 /** A browser remembers a failed import, and the file may be gone with a new release. */

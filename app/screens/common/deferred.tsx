@@ -9,6 +9,18 @@ export async function preload<Value>(load: Loader<Value>) {
   if (!loaded.has(load)) loaded.set(load, (await load()).default);
 }
 
+/** Long enough for the first screen to have its data. */
+const SETTLE_MS = 700;
+
+/** Fetches code ahead of need, so that it opens at once and offline too. Returns its own cancel. */
+export function preloadWhenIdle(loaders: Loader<unknown>[]) {
+  const timer = setTimeout(async () => {
+    await Promise.allSettled(loaders.map(preload));
+    performance.mark('code-preloaded');
+  }, SETTLE_MS);
+  return () => clearTimeout(timer);
+}
+
 /** What a loader gives: at once when preloaded, which `React.lazy` cannot do, nor try again. */
 export function useLoaded<Value>(load: Loader<Value> | undefined) {
   const [outcome, setOutcome] = useState<'waiting' | 'loaded' | 'failed'>('waiting');

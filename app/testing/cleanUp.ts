@@ -1,0 +1,2 @@
+/** What the running test has started, to be stopped after it. */
+export const cleanUps: (() => unknown)[] = [];
