@@ -7,8 +7,8 @@ import Button from './Button';
 import { useBottomRoom, usePullToRefresh } from './pageHooks';
 import QueryView, { type QueryState } from './QueryView';
 
-/** The part of a `useInfiniteQuery` result that the list reads. */
-type PagedQuery<Item> = QueryState<{ pages: { items: Item[] }[] }> & {
+/** The part of a `usePagedQuery` result that the list reads. */
+type PagedQuery<Item> = QueryState<Item[]> & {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchNextPageError: boolean;
@@ -41,7 +41,7 @@ export default function PagedList<Item extends object>({
   const t = useKitWords();
   const bottomRoom = useBottomRoom();
   const refreshControl = usePullToRefresh(() => query.refetch());
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = query.data ?? [];
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
       query.fetchNextPage();
