@@ -1,0 +1,3 @@
+import { useRouteQuery } from './routes';
+
+export const useUnreadCount = () => useRouteQuery('GET /notifications/unread').data?.unreadCount;

@@ -1,0 +1,20 @@
+import type { Message, Side } from '../api/chat';
+import type { Role } from '../api/values';
+
+export const MESSAGE_LIMIT = 4000;
+
+export const sideOf = (role: Role): Side => (role === 'parent' ? 'parent' : 'staff');
+
+/** Both lists as one, oldest first, with repeats dropped by id. */
+export const mergeMessages = (known: readonly Message[], arrived: readonly Message[]) =>
+  [...new Map([...known, ...arrived].map((message) => [message.id, message])).values()].sort(
+    (a, b) => a.seq - b.seq,
+  );
+
+/** The newest messages that follow one another, so that what was missed never hides in a gap. */
+export function unbrokenTail(messages: readonly Message[]) {
+  const start = messages.findLastIndex(
+    (message, index) => messages[index - 1]?.seq !== message.seq - 1,
+  );
+  return messages.slice(Math.max(start, 0));
+}
