@@ -46,10 +46,12 @@ export async function changePassword(currentPassword: string, newPassword: strin
 }
 
 export async function signOut() {
+  let timer: ReturnType<typeof setTimeout> | undefined;
   await Promise.race([
     Promise.allSettled(farewells.call()),
-    new Promise((resolve) => setTimeout(resolve, FAREWELL_TIMEOUT_MS)),
+    new Promise((resolve) => (timer = setTimeout(resolve, FAREWELL_TIMEOUT_MS))),
   ]);
+  clearTimeout(timer);
   await endSession(null);
 }
 

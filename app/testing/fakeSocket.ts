@@ -18,12 +18,12 @@ export function createFakeSocket() {
     transport: ((token, own) => {
       events = own;
       fake.tokens.push(token);
-      queueMicrotask(() => fake.emit({ type: 'ready', quietMs: fake.quietMs }));
+      void Promise.resolve().then(() => fake.emit({ type: 'ready', quietMs: fake.quietMs }));
       return {
         send(frame) {
           fake.sent.push(frame);
           if (frame.type === 'ping' && fake.answersPings)
-            queueMicrotask(() => fake.emit({ type: 'pong' }));
+            void Promise.resolve().then(() => fake.emit({ type: 'pong' }));
         },
         close: () => void (events = null),
       };

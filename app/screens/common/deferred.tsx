@@ -30,7 +30,10 @@ export function useLoaded<Value>(load: Loader<Value> | undefined) {
     if (!load || value || outcome !== 'waiting') return;
     preload(load).then(
       () => setOutcome('loaded'),
-      () => setOutcome('failed'),
+      (error: Error) => {
+        console.warn(error);
+        setOutcome('failed');
+      },
     );
   }, [load, value, outcome]);
   return { value, failed: outcome === 'failed', retry };
