@@ -58,7 +58,7 @@ export const peopleSchema = [
   `create table "enrolments" (
     "id" text primary key, "childId" text not null references "children",
     "groupId" text references "groups", "courseId" text references "courses",
-    "startDate" text not null, "endDate" text, "status" text not null,
+    "startDate" text not null, "endDate" text, "status" text not null, "pausedOn" text,
     "monthlyFee" integer not null, "billingFrom" text not null, "createdAt" text not null,
     check (("groupId" is null) <> ("courseId" is null)))`,
   `create index "enrolmentsByChild" on "enrolments" ("childId")`,

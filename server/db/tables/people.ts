@@ -83,6 +83,8 @@ export interface PeopleTables {
     /** The last day in the group or course. */
     endDate: CalendarDate | null;
     status: 'active' | 'paused' | 'ended';
+    /** The first day of the pause, while the enrolment is paused. */
+    pausedOn: CalendarDate | null;
     monthlyFee: number;
     billingFrom: Month;
   };
