@@ -36,6 +36,7 @@ test('a first launch goes from the language to Welcome to the guest’s tabs', a
 test('a link that needs an account opens after sign-in and the new password', async () => {
   const replies = {
     'POST /auth/login': tokensOf({ ...USERS.parent, mustChangePassword: true }),
+    'POST /auth/refresh': tokensOf({ ...USERS.parent, mustChangePassword: true }),
     'POST /auth/change-password': tokensOf(USERS.parent, 2),
   };
   await launch(pathOfUrl('kindergarten://account'), { replies });

@@ -100,11 +100,18 @@ test('replies are restored for 7 days, and no longer', async () => {
   expect(await storedText()).not.toContain('here');
 });
 
+test('a damaged cache is dropped, and the user stays signed in', async () => {
+  await AsyncStorage.setItem('user.parent-1.query.day', '{"cut off');
+  await startApp();
+  expect(useSession.getState().user).not.toBeNull();
+  expect(await storedText()).not.toContain('cut off');
+});
+
 test('the oldest replies make room when the device fills', async () => {
   await startApp({ live: false, replies: { [DAY]: { state: 'x'.repeat(400_000) } } });
   for (let child = 10; child < 30; child++)
     await queryClient.fetchQuery(routeQuery(DAY, callOf(`child-${child}`)));
   const keys = (await AsyncStorage.getAllKeys()).join();
   expect([keys.includes('child-10'), keys.includes('child-29')]).toEqual([false, true]);
-  expect((await storedText()).length).toBeLessThan(3_100_000);
+  expect((await storedText()).length).toBeLessThan(2_500_000);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 import { currentUser } from '../stores/session';
-import { prefixOf, readRows } from '../stores/userStore';
+import { prefixOf, readRows, removeRows } from '../stores/userStore';
 import { CACHE_LIFE_MS, isPersonal, queryClient } from './client';
 
 // One row per query: a reply is stored as it arrives, and two tabs never overwrite each other.
@@ -10,7 +10,7 @@ import { CACHE_LIFE_MS, isPersonal, queryClient } from './client';
 const FORMAT = 1;
 /** In characters. Android reads at most 2 MB a row, and a browser gives a site 5 MB in all. */
 const ROW_LIMIT = 1_400_000;
-const TOTAL_LIMIT = 3_000_000;
+const TOTAL_LIMIT = 2_400_000;
 const STORED_PAGES = 3;
 const PUBLIC_PREFIX = 'public.query.';
 
@@ -64,7 +64,7 @@ function store(key: string, query: Query) {
 }
 
 /** Shows what was stored in the last 7 days, marked stale so that it is also read afresh. */
-async function restore(prefix: string) {
+async function loadRows(prefix: string) {
   const rows = [...(await readRows(prefix))]
     .map(([hash, text]) => ({
       key: prefix + hash,
@@ -81,6 +81,9 @@ async function restore(prefix: string) {
     }
   }
 }
+
+/** A cache that cannot be read is thrown away. It must never keep the app from starting. */
+const restore = (prefix: string) => loadRows(prefix).catch(() => removeRows(prefix));
 
 export const restorePublicQueries = () => restore(PUBLIC_PREFIX);
 

@@ -7,7 +7,7 @@ import { credentialStore } from './credentials';
 import { createHandlers } from './handlers';
 import { exchange } from './http';
 import { setProfile, showLanguage, useProfile } from './profile';
-import { acceptTokens, endSession, onSignOut, revokeEnded, startSession } from './session';
+import { endSession, onSignOut, replaceTokens, revokeEnded, startSession } from './session';
 
 export { onSignOut };
 
@@ -41,7 +41,7 @@ export async function signIn(login: string, password: string) {
 
 export async function changePassword(currentPassword: string, newPassword: string) {
   const body = { currentPassword, newPassword, useCookie };
-  await acceptTokens(await request('POST /auth/change-password', { body }));
+  await replaceTokens((token) => exchange('POST /auth/change-password', { body }, { token }));
   temporaryPassword = null;
 }
 

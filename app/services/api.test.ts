@@ -7,7 +7,7 @@ import { queryClient, routeQuery } from '../queries/routes';
 import { chooseChild, chosenChild } from '../stores/chosenChild';
 import { currentUser, useSession } from '../stores/session';
 import { refuse, startApp, tokensOf, USERS } from '../testing/render';
-import { chooseLanguage, signIn, signOut } from './account';
+import { changePassword, chooseLanguage, signIn, signOut } from './account';
 import { request } from './api';
 import { checkConnection, isOffline } from './connection';
 import { exchange } from './http';
@@ -123,6 +123,20 @@ test('a refresh that arrives after a sign-out does not sign in again', async () 
   expect(await reading).toBe('unauthenticated');
   expect(currentUser()).toBeNull();
   expect(await SecureStore.getItemAsync('credentials')).toBeNull();
+});
+
+test('a request refused during a password change waits for the new tokens', async () => {
+  const slow = held();
+  const replies = { [NOTES]: onlyWith('access-3'), 'POST /auth/change-password': () => slow.reply };
+  const { api } = await startApp({ replies });
+  const changing = changePassword('old password', 'new password');
+  await waitFor(() => expect(api.callsTo('POST /auth/change-password')).toHaveLength(1));
+  api.replies['POST /auth/refresh'] = refuse('unauthenticated');
+  const reading = readNotes();
+  await waitFor(() => expect(api.callsTo(NOTES)).toHaveLength(1));
+  slow.release(tokensOf(USERS.parent, 3));
+  await changing;
+  expect(await reading).toEqual({ items: [] });
 });
 
 test('a language chosen offline reaches the account after the reconnect', async () => {

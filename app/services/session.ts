@@ -37,7 +37,7 @@ async function open(userId: string) {
 }
 
 /** Takes the reply of a sign-in, a refresh or a password change. */
-export async function acceptTokens({ accessToken, refreshToken, ...me }: SignedIn) {
+async function acceptTokens({ accessToken, refreshToken, ...me }: SignedIn) {
   credentials = { userId: me.id, accessToken, refreshToken, issuedAt: Date.now() };
   useSession.setState({ accessToken });
   setProfile(me);
@@ -130,11 +130,26 @@ async function exchangeTokens(from: Credentials) {
 /** One refresh at a time: whoever asks meanwhile gets the same one. Only a refusal signs out. */
 export function renewTokens(): Promise<string> {
   if (!credentials) return Promise.reject(signedOutError());
-  if (renewal) return renewal;
-  const started = exchangeTokens(credentials).finally(() => {
+  return renewal ?? asRenewal(exchangeTokens(credentials));
+}
+
+function asRenewal(work: Promise<string>) {
+  const started = work.finally(() => {
     if (renewal === started) renewal = null;
   });
   return (renewal = started);
+}
+
+/** For a password change, which voids the old tokens: a refresh meanwhile waits for the new ones. */
+export async function replaceTokens(obtain: (token: string) => Promise<SignedIn>) {
+  const token = await renewTokens();
+  const replacing = obtain(token).then(async (reply) => {
+    if (credentials?.userId !== reply.id) throw signedOutError();
+    await acceptTokens(reply);
+    return reply.accessToken;
+  });
+  void asRenewal(replacing.catch(() => token));
+  await replacing;
 }
 
 /** A token that should work. `refused` names one that just did not. */

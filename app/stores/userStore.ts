@@ -6,10 +6,15 @@ export const prefixOf = (userId: string) => `user.${userId}.`;
 
 const storePrefixOf = (userId: string) => `${prefixOf(userId)}store.`;
 
+const keysUnder = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const removeRows = async (prefix: string) =>
+  AsyncStorage.multiRemove(await keysUnder(prefix));
+
 /** The stored rows under a prefix, by the rest of their key. */
 export async function readRows(prefix: string) {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const rows = await AsyncStorage.multiGet(keys);
+  const rows = await AsyncStorage.multiGet(await keysUnder(prefix));
   return new Map(rows.map(([key, value]) => [key.slice(prefix.length), value ?? 'null']));
 }
 
@@ -50,6 +55,5 @@ export async function openUserStores(userId: string) {
 /** Empties the stores and removes every row of the user's, cached queries included. */
 export async function wipeUserRows(userId: string) {
   switchTo(null, new Map());
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(userId))));
+  await removeRows(prefixOf(userId));
 }
