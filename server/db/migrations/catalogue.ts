@@ -1,1 +1,10 @@
-export const catalogueSchema: string[] = [];
+export const catalogueSchema = [
+  `create table "institution" (
+    "id" text primary key, "name" jsonb not null, "about" jsonb not null, "phone" text,
+    "links" jsonb not null)`,
+  `create table "branchPhotos" (
+    "id" text primary key, "branchId" text not null references "branches",
+    "position" integer not null, "width" integer not null, "height" integer not null,
+    "thumbhash" text not null)`,
+  `create index "branchPhotosByBranch" on "branchPhotos" ("branchId", "position")`,
+];

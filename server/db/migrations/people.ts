@@ -12,11 +12,15 @@ export const peopleSchema = [
     "id" text primary key, "branchId" text not null references "branches", "kind" text not null,
     "title" jsonb not null, "content" jsonb not null, "ageMin" integer not null,
     "ageMax" integer not null, "scheduleText" jsonb not null, "monthlyPrice" integer,
+    "topic" text not null default 'general', "languages" jsonb not null default '[]',
+    "dayLength" text, "included" jsonb not null default '{}',
+    "places" text not null default 'open',
     "active" boolean not null, "createdAt" text not null)`,
   `create index "coursesByBranch" on "courses" ("branchId")`,
   `create table "services" (
     "id" text primary key, "branchId" text not null references "branches", "title" jsonb not null,
     "description" jsonb not null, "price" integer, "unit" text not null,
+    "topic" text not null default 'general',
     "active" boolean not null, "createdAt" text not null)`,
   `create index "servicesByBranch" on "services" ("branchId")`,
   `create table "users" (

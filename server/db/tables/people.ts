@@ -1,7 +1,7 @@
 import type { NotificationKind, TargetRef } from '@kp/contract/api/frames';
 import type { Role } from '@kp/contract/api/values';
 import type { Language, Translated } from '@kp/contract/rules/language';
-import type { CalendarDate, ClockTime, Month } from '@kp/contract/rules/time';
+import type { CalendarDate, Month } from '@kp/contract/rules/time';
 
 /** Filled by `nameColumns`, so that search and order are the same on every engine. */
 type Named = { search: string; sortKey: string };
@@ -9,38 +9,6 @@ type Created = { id: string; createdAt: string };
 
 export interface PeopleTables {
   meta: { key: string; value: string };
-  branches: Created & {
-    name: Translated;
-    district: Translated;
-    description: Translated;
-    address: string;
-    phone: string;
-    /** Seven entries, Monday first; null is closed. */
-    hours: ({ opens: ClockTime; closes: ClockTime } | null)[];
-    links: { kind: string; url: string }[];
-    active: boolean;
-  };
-  closedDays: { branchId: string; date: CalendarDate; reason: Translated };
-  courses: Created & {
-    branchId: string;
-    kind: 'programme' | 'course';
-    title: Translated;
-    content: Translated;
-    /** In months. */
-    ageMin: number;
-    ageMax: number;
-    scheduleText: Translated;
-    monthlyPrice: number | null;
-    active: boolean;
-  };
-  services: Created & {
-    branchId: string;
-    title: Translated;
-    description: Translated;
-    price: number | null;
-    unit: 'month' | 'visit' | 'once';
-    active: boolean;
-  };
   users: Created &
     Named & {
       role: Role;
