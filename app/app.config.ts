@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: 'az.kindergarten.parent', supportsTablet: true },
   android: { package: 'az.kindergarten.parent' },
+  plugins: ['./plugins/withNotifications'],
   web: { bundler: 'metro', output: 'single' },
 };
 

@@ -67,3 +67,14 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(storedOrFetched(PAGE));
   }
 });
+
+// Chrome on Android shows the app's alerts through this worker, so their taps arrive here.
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  const open = async () => {
+    const [page] = await self.clients.matchAll({ type: 'window' });
+    page?.postMessage({ tapped: event.notification.data });
+    return page ? page.focus() : self.clients.openWindow('/inbox');
+  };
+  event.waitUntil(open());
+});

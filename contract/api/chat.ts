@@ -75,7 +75,11 @@ export const chatRoutes = defineRoutes({
   'GET /conversations': {
     summary: 'Conversations that have messages, latest first',
     query: pageQuery,
-    reply: pageOf(conversationRow).extend({ unreadCount: z.number() }),
+    reply: pageOf(conversationRow),
+  },
+  'GET /conversations/unread': {
+    summary: 'How many messages are unread in all conversations',
+    reply: z.object({ unreadCount: z.number() }),
   },
   'GET /conversations/contacts': {
     summary: 'Whom the caller may write to',

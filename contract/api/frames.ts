@@ -1,4 +1,6 @@
+import type { Translated } from '../rules/language';
 import type { CalendarDate } from '../rules/time';
+import type { Message, Side } from './chat';
 
 export type NotificationKind =
   'announcement' | 'reminder' | 'note' | 'message' | 'care' | 'payment' | 'attendance' | 'media';
@@ -26,7 +28,21 @@ export type ServerFrame =
       kind: NotificationKind;
       childId: string | null;
       targetRef: TargetRef;
-    };
+      title: Translated;
+      body: Translated;
+      /** Whether the user wants a device alert for this kind. */
+      alert: boolean;
+    }
+  /** Items were read on another device, or withdrawn. */
+  | { type: 'inbox.changed' }
+  /** Goes to the author too, whose `clientId` it acknowledges. */
+  | ({ type: 'message.new' } & Message)
+  | { type: 'typing'; conversationId: string; userId: string; side: Side }
+  | { type: 'read'; conversationId: string; side: Side; seq: number };
 
 /** Frames that the app sends. */
-export type ClientFrame = { type: 'ping' };
+export type ClientFrame =
+  | { type: 'ping' }
+  | { type: 'message.send'; conversationId: string; clientId: string; text: string }
+  | { type: 'typing'; conversationId: string }
+  | { type: 'read'; conversationId: string; seq?: number };

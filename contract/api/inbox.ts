@@ -49,7 +49,8 @@ export const inboxRoutes = defineRoutes({
   'PUT /me/device': {
     summary: 'Send this sign-in’s alerts to a device’s push token',
     body: z.object({ token: deviceToken, platform: z.enum(['ios', 'android']) }),
-    reply: doneOut,
+    /** Whether the server has a relay, so that the token is of any use. */
+    reply: z.object({ relayed: z.boolean() }),
   },
   'DELETE /me/device': { summary: 'Stop pushes to this sign-in’s device', reply: doneOut },
 });

@@ -3,6 +3,12 @@ import type { Role } from '../api/values';
 
 export const MESSAGE_LIMIT = 4000;
 
+/** Covers a message that was stamped before the last read and committed after it. */
+const CATCH_UP_OVERLAP_MS = 60_000;
+
+export const catchUpFrom = (asOf: string) =>
+  new Date(Date.parse(asOf) - CATCH_UP_OVERLAP_MS).toISOString();
+
 export const sideOf = (role: Role): Side => (role === 'parent' ? 'parent' : 'staff');
 
 /** Both lists as one, oldest first, with repeats dropped by id. */

@@ -4,6 +4,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Conversations: undefined;
+      NewConversation: undefined;
       Conversation: { conversationId: string };
     }
   }
@@ -15,6 +16,11 @@ export default {
       path: 'messages',
       roles: SIGNED_IN,
       load: () => import('../../screens/common/ConversationsScreen'),
+    },
+    NewConversation: {
+      path: 'new-message',
+      roles: SIGNED_IN,
+      load: () => import('../../screens/common/NewConversationScreen'),
     },
   },
 } satisfies Area;

@@ -1,4 +1,4 @@
-import type { Area } from '../area';
+import { SIGNED_IN, type Area } from '../area';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +8,16 @@ declare global {
   }
 }
 
-export default {} satisfies Area;
+export default {
+  screens: {
+    Inbox: {
+      path: 'inbox',
+      roles: SIGNED_IN,
+      load: () => import('../../screens/common/InboxScreen'),
+    },
+  },
+  settings: [{ roles: SIGNED_IN, load: () => import('../../screens/common/inbox/AlertSettings') }],
+  background: [
+    { roles: SIGNED_IN, load: () => import('../../screens/common/inbox/AlertsBackground') },
+  ],
+} satisfies Area;
