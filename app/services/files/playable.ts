@@ -1,0 +1,1 @@
+export { freshSource as playableSource } from './source';
