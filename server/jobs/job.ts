@@ -1,0 +1,9 @@
+import type { Context } from '../live/context';
+
+/** Runs at start and then on its pattern. It must catch up after downtime and be safe to repeat. */
+export type Job = {
+  name: string;
+  /** A cron pattern in the institution's zone. */
+  pattern: string;
+  run(context: Context): Promise<unknown>;
+};
