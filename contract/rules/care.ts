@@ -1,5 +1,5 @@
 import { MEALS, type Meal } from './menu';
-import { minutesOf, type CalendarDate, type ClockTime, type LocalTime } from './time';
+import { clockTimeOf, minutesOf, type CalendarDate, type ClockTime, type LocalTime } from './time';
 
 export const CARE_TYPES = ['meal', 'sleep', 'mood', 'toilet'] as const;
 /** A portion's place in this list is the number of halves eaten. */
@@ -29,9 +29,17 @@ export function sleepProblem(span: Span) {
   return napMinutes(span) > LONGEST_NAP_MINUTES ? 'sleep_too_long' : null;
 }
 
+type Timer = { date: CalendarDate; start: ClockTime };
+
 /** A timer that has run past the longest nap: only the teacher knows when it really ended. */
-export const needsRealEnd = (nap: { date: CalendarDate; start: ClockTime }, now: LocalTime) =>
+export const needsRealEnd = (nap: Timer, now: LocalTime) =>
   nap.date < now.date || napMinutes({ start: nap.start, end: now.time }) > LONGEST_NAP_MINUTES;
+
+/** The time that a running timer has taken up: a minute at least, the longest nap at most. */
+export function spanSoFar(nap: Timer, now: LocalTime): Span {
+  const ran = needsRealEnd(nap, now) ? LONGEST_NAP_MINUTES : napMinutes({ ...nap, end: now.time });
+  return { start: nap.start, end: clockTimeOf(minutesOf(nap.start) + Math.max(ran, 1)) };
+}
 
 /** Whether two entries of one child's day cannot both stand. Naps may touch. */
 export function clash(a: Care, b: Care) {
