@@ -48,8 +48,6 @@ export const pickupNotice = z.object({
   text: comment,
 });
 
-export type NoteDraft = z.output<typeof plainNote | typeof awayNotice | typeof pickupNotice>;
-
 const sent = { clientId: id };
 
 export const note = z.object({

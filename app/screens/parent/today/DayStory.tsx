@@ -1,0 +1,85 @@
+import type { Day, TimelineItem } from '@kp/contract/api/day';
+import type { CalendarDate } from '@kp/contract/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import Pill from '../../../components/Pill';
+import SectionHeading from '../../../components/SectionHeading';
+import { useFormat, useToday } from '../../../i18n';
+import { useTodayWords } from '../../../i18n/words/today';
+import { useIsLive } from '../../../services/socket';
+import Timeline from '../../common/day/Timeline';
+import { share } from '../../common/share';
+import { dayAsText } from './shareDay';
+
+type Props = { day: Day; lookedAt?: string; onChangeDate: (date: CalendarDate) => void };
+
+/** The timeline under its heading and tools. */
+export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
+  const t = useTodayWords();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isToday = useToday() === day.date;
+  const live = useIsLive();
+  const { date, child, lastRecordedDate } = day;
+
+  const actionOf = (item: TimelineItem) => {
+    if (item.kind === 'note') return () => navigation.navigate('Notes', { childId: child.id });
+    if (item.kind === 'photo') return () => navigation.navigate('Album', { albumId: item.albumId });
+    if (item.kind === 'grade')
+      return () => navigation.navigate('SubjectGrades', { subjectId: item.subjectId });
+    if (item.kind === 'homework')
+      return () => navigation.navigate('HomeworkDetail', { homeworkId: item.id });
+    return undefined;
+  };
+
+  const lastRecorded =
+    isToday && lastRecordedDate
+      ? {
+          label: t('lastRecorded', { day: format.day(lastRecordedDate) }),
+          onPress: () => onChangeDate(lastRecordedDate),
+        }
+      : undefined;
+
+  return (
+    <>
+      <SectionHeading
+        title={t('theDay')}
+        right={
+          <View className="-my-2 flex-row items-center">
+            <View className="mr-1">
+              {isToday && live && <Pill hue="green" icon="access-point" label={t('live')} />}
+            </View>
+            <IconButton
+              variant="ghost"
+              icon="chart-bar"
+              label={t('weekSummary')}
+              onPress={() => navigation.navigate('WeekSummary', { date })}
+            />
+            {day.timeline.length > 0 && (
+              <IconButton
+                variant="ghost"
+                icon="share-variant"
+                label={t('share')}
+                onPress={() => share(dayAsText(day))}
+              />
+            )}
+          </View>
+        }
+      />
+      <Timeline
+        day={day}
+        lookedAt={isToday ? lookedAt : undefined}
+        actionOf={actionOf}
+        empty={
+          <EmptyState
+            icon="weather-sunny"
+            title={t(isToday ? 'emptyToday' : 'emptyDay')}
+            action={lastRecorded}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Day } from '@kp/contract/api/day';
+import { useNavigation } from '@react-navigation/native';
+import Banner from '../../../components/Banner';
+import { useFormat } from '../../../i18n';
+import { useTodayWords } from '../../../i18n/words/today';
+
+const PREVIEW_LENGTH = 160;
+
+function preview(text: string) {
+  const letters = Array.from(text.replace(/\s+/g, ' '));
+  return letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
+}
+
+/** What waits for the parent, however old it is. */
+export default function NeedsYou({ day }: { day: Day }) {
+  const t = useTodayWords();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { unreadNote, unreadAnnouncement, overdue } = day;
+  return (
+    <>
+      {unreadNote && (
+        <Banner
+          icon="note-text"
+          title={t('newNote', { author: unreadNote.authorName })}
+          text={preview(unreadNote.text)}
+          onPress={() => navigation.navigate('Notes', { childId: day.child.id })}
+        />
+      )}
+      {unreadAnnouncement && (
+        <Banner
+          hue="blue"
+          icon="bullhorn"
+          title={format.text(unreadAnnouncement.title)}
+          text={t('announcement')}
+          onPress={() =>
+            navigation.navigate('Announcement', { announcementId: unreadAnnouncement.id })
+          }
+        />
+      )}
+      {overdue && (
+        <Banner
+          hue="red"
+          icon="wallet"
+          title={t('unpaid', {
+            month: format.capitalise(format.month(overdue.month)),
+            amount: format.money(overdue.remainder),
+          })}
+          onPress={() => navigation.navigate('Payments')}
+        />
+      )}
+    </>
+  );
+}
