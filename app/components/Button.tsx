@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type ViewProps } from 'react-native';
 import { colorOf, type Hue, type Tone } from '../config/tokens';
 import Gradient from './Gradient';
 import Icon, { type IconName } from './Icon';
@@ -19,6 +19,8 @@ export type ButtonProps = {
   compact?: boolean;
   /** When the visible label is not enough, as in a list of "Check in" buttons. */
   spokenLabel?: string;
+  /** For a button that is a link. */
+  semantics?: Pick<ViewProps, 'role'>;
   className?: string;
 };
 
@@ -32,6 +34,7 @@ export default function Button({
   disabled,
   compact,
   spokenLabel,
+  semantics,
   className = '',
 }: ButtonProps) {
   const filled = variant === 'primary' || variant === 'danger';
@@ -53,6 +56,7 @@ export default function Button({
   );
   return (
     <Touchable
+      {...semantics}
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
