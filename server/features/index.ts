@@ -3,6 +3,7 @@ import { attendanceEndpoints } from './attendance/routes';
 import { authEndpoints } from './auth/routes';
 import { careEndpoints } from './care/routes';
 import { catalogueEndpoints } from './catalogue/routes';
+import { chatFrameEndpoints } from './chat/frames';
 import { chatEndpoints } from './chat/routes';
 import { dayEndpoints } from './day/routes';
 import { eventsEndpoints } from './events/routes';
@@ -37,4 +38,4 @@ export const ENDPOINTS: Endpoint[] = [
   ...announcementsEndpoints,
 ];
 
-export const FRAME_ENDPOINTS: FrameEndpoint[] = [];
+export const FRAME_ENDPOINTS: FrameEndpoint[] = chatFrameEndpoints;

@@ -1,4 +1,6 @@
 import { expiredTokensJob } from './expiredTokens';
 import type { Job } from './job';
+import { pushRelayJob } from './pushRelay';
+import { remindersJob } from './reminders';
 
-export const JOBS: Job[] = [expiredTokensJob];
+export const JOBS: Job[] = [expiredTokensJob, remindersJob, pushRelayJob];

@@ -5,5 +5,7 @@ export type Job = {
   name: string;
   /** A cron pattern in the institution's zone. */
   pattern: string;
+  /** For work that waits on another host, which must not hold up the start. */
+  skipAtStart?: true;
   run(context: Context): Promise<unknown>;
 };

@@ -25,7 +25,7 @@ export async function startJobs(context: Context, jobs: Job[]) {
     await work;
     running.delete(work);
   };
-  for (const job of jobs) await run(job);
+  for (const job of jobs) if (!job.skipAtStart) await run(job);
   const options = { timezone: context.clock.zone, protect: true };
   const crons = jobs.map((job) => new Cron(job.pattern, options, () => run(job)));
   return async () => {

@@ -11,7 +11,7 @@ import { writeAlerts, type Alert, type OnRepeat } from './inbox';
 export type Change = ReturnType<typeof changeOn>;
 export type ChildAlert = Omit<Alert, 'userId'> & { childId: string };
 
-function changeOn(db: Db, context: Context, deliveries: Delivery[]) {
+export function changeOn(db: Db, context: Context, deliveries: Delivery[]) {
   async function watchersByChild(about: readonly { childId: string }[]) {
     const childIds = about.map(({ childId }) => childId);
     const byChild = new Map<string, Watcher[]>(childIds.map((childId) => [childId, []]));

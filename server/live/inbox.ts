@@ -2,8 +2,10 @@ import type { NotificationKind, TargetRef } from '@kp/contract/api/frames';
 import type { Translated } from '@kp/contract/rules/language';
 import type { Db } from '../db/tables/index';
 import { chunksOf, newId } from '../db/values';
+import { readAlertChoices } from './alertChoices';
 import type { Delivery } from './bus';
 import type { Context } from './context';
+import { queuePushes } from './pushes';
 
 export type Alert = {
   userId: string;
@@ -20,10 +22,10 @@ export type Alert = {
 /** A repeated key brings its row back to the top, unread, or with `ignore` is dropped. */
 export type OnRepeat = 'refresh' | 'ignore';
 
-/** Writes Inbox rows inside a transaction and returns the frames to send once it commits. */
+/** Writes Inbox rows and pending pushes inside a transaction and returns the frames to send once it commits. */
 export async function writeAlerts(
   db: Db,
-  { clock }: Context,
+  { clock, settings }: Context,
   alerts: readonly Alert[],
   onRepeat: OnRepeat,
 ): Promise<Delivery[]> {
@@ -50,12 +52,17 @@ export async function writeAlerts(
       })
       .returning(['id', 'userId', 'kind', 'childId', 'targetRef', 'title', 'body'])
       .execute();
+    const choicesOf = await readAlertChoices(
+      db,
+      chunk.map(({ userId }) => userId),
+    );
+    const wanted: string[] = [];
     for (const { userId, ...row } of rows) {
-      deliveries.push({
-        userIds: [userId],
-        frame: { type: 'notification.new', ...row, alert: true },
-      });
+      const alert = choicesOf(userId)[row.kind];
+      if (alert) wanted.push(row.id);
+      deliveries.push({ userIds: [userId], frame: { type: 'notification.new', ...row, alert } });
     }
+    if (settings.pushRelayUrl) await queuePushes(db, wanted, createdAt);
   }
   return deliveries;
 }

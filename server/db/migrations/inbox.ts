@@ -9,5 +9,6 @@ export const inboxSchema = [
   `create table "pushes" (
     "id" text primary key, "notificationId" text not null, "token" text not null,
     "attempts" integer not null, "dueAt" text not null)`,
+  `create unique index "pushesByItem" on "pushes" ("notificationId", "token")`,
   `create index "pushesByDue" on "pushes" ("dueAt")`,
 ];
