@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { readMeta, writeMeta } from '../db/helpers';
 import { openDatabase } from '../db/open';
+import { isPostgresUrl } from '../db/postgres';
 import { createContext } from '../live/context';
 import { createClock } from '../platform/clock';
 import { OperatorError } from '../platform/errors';
@@ -24,4 +26,11 @@ export async function openData(settings: Settings) {
   await mkdir(settings.mediaDir, { recursive: true });
   const aheadMs = settings.demoNow ? Date.parse(settings.demoNow) - Date.now() : 0;
   return createContext(db, createClock(settings.timeZone, Date.now, aheadMs), settings);
+}
+
+/** For commands that work on data that must already be there. */
+export function requireStoredData({ databaseUrl }: Settings) {
+  if (!isPostgresUrl(databaseUrl) && !existsSync(databaseUrl)) {
+    throw new OperatorError(`There is no database at ${databaseUrl}. Check DATA_DIR.`);
+  }
 }

@@ -1,7 +1,7 @@
 import { Kysely, Migrator, sql, type Dialect } from 'kysely';
 import { OperatorError } from '../platform/errors';
-import { isPostgres } from './helpers';
 import { MIGRATIONS } from './migrations/index';
+import { TABLE_NAMES } from './migrations/names';
 import { isPostgresUrl, openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Db, Tables } from './tables/index';
@@ -26,7 +26,8 @@ export async function migrated(dialect: Dialect): Promise<Db> {
   if (`${error}`.includes('previously executed migration')) {
     throw new OperatorError('This data was written by a newer version. Upgrade to open it.');
   }
-  throw error;
+  const { code, message } = error as NodeJS.ErrnoException;
+  throw new OperatorError(`Cannot open the database: ${message || code}. Check DATABASE_URL.`);
 }
 
 /** Opens a SQLite path, `:memory:` or a `postgres://` address, and brings it up to date. */
@@ -34,14 +35,9 @@ export const openDatabase = (url: string) =>
   migrated(isPostgresUrl(url) ? openPostgres(url) : openSqlite(url).dialect);
 
 /** Removes every table of this product, for a demo that starts over. */
-export async function dropEverything(db: Db) {
-  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-  const cascade = sql.raw(isPostgres(db) ? 'cascade' : '');
-  if (!isPostgres(db)) await sql`pragma foreign_keys = off`.execute(db);
-  const ours = (name: string) =>
-    name.startsWith('kysely_migration') ||
-    Object.values(MIGRATIONS).some((all) => all.some((one) => one.includes(`table "${name}"`)));
-  for (const { name } of tables.filter((table) => ours(table.name))) {
-    await sql`drop table if exists ${sql.table(name)} ${cascade}`.execute(db);
-  }
-}
+export const dropEverything = (db: Db) =>
+  db.transaction().execute(async (change) => {
+    for (const table of [...TABLE_NAMES.toReversed(), 'kysely_migration']) {
+      await change.schema.dropTable(table).execute();
+    }
+  });

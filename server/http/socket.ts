@@ -10,8 +10,10 @@ import { authenticate } from '../access/tokens';
 import type { Commit, FrameEndpoint } from '../features/endpoint';
 import { commit } from '../live/commit';
 import type { Context } from '../live/context';
+import { closeEndedSessions } from '../live/endedSessions';
 import { Problem } from '../platform/errors';
 import { createLimit } from '../platform/limits';
+import { logFault } from '../platform/log';
 import { describeError } from './errors';
 
 export const FRAME_BYTES = 32 * 1024;
@@ -99,6 +101,7 @@ export function registerSocket(api: FastifyInstance, context: Context, endpoints
       silent.add(socket);
       socket.ping();
     }
+    closeEndedSessions(context).catch((error) => logFault('socket', error));
   }, HEARTBEAT_MS).unref();
   api.addHook('onClose', async () => clearInterval(heartbeat));
 }

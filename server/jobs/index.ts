@@ -1,6 +1,7 @@
+import { nightlyBackupJob } from './backups/nightly';
 import { expiredTokensJob } from './expiredTokens';
 import type { Job } from './job';
 import { pushRelayJob } from './pushRelay';
 import { remindersJob } from './reminders';
 
-export const JOBS: Job[] = [expiredTokensJob, remindersJob, pushRelayJob];
+export const JOBS: Job[] = [expiredTokensJob, nightlyBackupJob, remindersJob, pushRelayJob];

@@ -7,5 +7,7 @@ export type Job = {
   pattern: string;
   /** For work that waits on another host, which must not hold up the start. */
   skipAtStart?: true;
+  /** The server starts listening without waiting for its first run. */
+  slow?: true;
   run(context: Context): Promise<unknown>;
 };

@@ -28,6 +28,7 @@ export async function startJobs(context: Context, jobs: Job[]) {
   for (const job of jobs) if (!job.skipAtStart) await run(job);
   const options = { timezone: context.clock.zone, protect: true };
   const crons = jobs.map((job) => new Cron(job.pattern, options, () => run(job)));
+  for (const [index, cron] of crons.entries()) if (jobs[index]?.slow) void cron.trigger();
   return async () => {
     for (const cron of crons) cron.stop();
     await Promise.all(running);

@@ -6,7 +6,7 @@ import { logFault } from '../platform/log';
 import type { Bus, Delivery } from './bus';
 import type { Sockets } from './sockets';
 
-const CHANNEL = 'kindergarten_live';
+export const CHANNEL = 'kindergarten_live';
 const RECONNECT_MS = 1000;
 /** NOTIFY carries under 8,000 bytes, so a long delivery goes in parts. */
 const PART = /.{1,7800}/g;

@@ -32,6 +32,11 @@ export function createSockets() {
       if (open?.size === 0) sessionsByUser.delete(userId);
     },
 
+    sessions: () =>
+      [...sessionsByUser].flatMap(([userId, open]) =>
+        [...open.values()].map((sessionId) => ({ userId, sessionId })),
+      ),
+
     quietMs: (userId: string) =>
       Math.floor(performance.now() - Math.max(lastFrameAt.get(userId) ?? 0, listeningSince)),
 

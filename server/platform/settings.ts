@@ -2,6 +2,8 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
+export const DATABASE_FILE = 'kindergarten.sqlite';
+
 export type DataKind = 'demo' | 'live';
 export type Settings = ReturnType<typeof readSettings>;
 
@@ -67,7 +69,7 @@ export function readSettings(kind: DataKind, env: NodeJS.ProcessEnv = process.en
     port: data.PORT,
     dataDir,
     mediaDir: join(dataDir, 'media'),
-    databaseUrl: data.DATABASE_URL ?? join(dataDir, 'kindergarten.sqlite'),
+    databaseUrl: data.DATABASE_URL ?? join(dataDir, DATABASE_FILE),
     timeZone: data.TIME_ZONE,
     publicUrl: data.PUBLIC_URL?.replace(/\/$/, ''),
     trustProxy: trustedProxies(data.TRUST_PROXY),
