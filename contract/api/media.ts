@@ -29,7 +29,7 @@ export type Album = z.infer<typeof album>;
 const albumCard = album.extend({
   updatedAt: z.string(),
   itemCount: z.number(),
-  cover: storedFile.pick({ publicId: true, type: true, thumbhash: true }).nullable(),
+  cover: storedFile.pick({ publicId: true, thumbhash: true }).nullable(),
 });
 export type AlbumCard = z.infer<typeof albumCard>;
 
@@ -50,7 +50,7 @@ const jsonText = z.string().transform((value, context): unknown => {
   }
 });
 
-const uploadForm = z
+export const uploadForm = z
   .object({
     albumId: id.optional(),
     /** In place of `albumId`: the group's album for today, made if there is none. */

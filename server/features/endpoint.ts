@@ -23,6 +23,8 @@ export type SignedInCall<Key extends RouteKey> = PublicCall<Key> & { actor: Acto
 type Options = {
   /** Keeps the body out of the audit row: passwords and private talk. */
   secretBody?: true;
+  /** Where else to find the access token, for a client that cannot set headers. */
+  tokenWithoutHeader?: (request: FastifyRequest) => string | undefined;
 };
 
 export type Endpoint = Options & {

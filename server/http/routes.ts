@@ -40,12 +40,15 @@ export function registerEndpoints(api: FastifyInstance, context: Context, endpoi
   const writes = createLimit(WRITES_PER_MINUTE, 1);
   const { db, clock, settings, sockets, bus } = context;
 
-  for (const { key, access, handle, secretBody } of endpoints) {
+  for (const { key, access, handle, secretBody, tokenWithoutHeader } of endpoints) {
     const [method = '', url = ''] = key.split(' ');
 
     async function admit(request: FastifyRequest) {
       if (access !== 'public') {
-        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+        const { authorization } = request.headers;
+        const token = authorization
+          ? /^Bearer (\S+)$/i.exec(authorization)?.[1]
+          : tokenWithoutHeader?.(request);
         request.actor = await authenticate(db, clock, token);
         requireRole(access, request.actor);
       }
@@ -55,8 +58,10 @@ export function registerEndpoints(api: FastifyInstance, context: Context, endpoi
     async function handler(request: FastifyRequest, reply: FastifyReply) {
       const { params, query, body, actor } = request;
       const commitAsActor: Commit = (work) => {
-        const { clientId } = Object(body);
-        const detail = { params: { ...Object(params) }, body: secretBody ? undefined : body };
+        // An upload's form is known only once its handler has read it.
+        const sent = request.body;
+        const { clientId } = Object(sent);
+        const detail = { params: { ...Object(params) }, body: secretBody ? undefined : sent };
         const command = { actor, action: key, clientId, targetId: detail.params.id, detail };
         return commit(context, command, work);
       };

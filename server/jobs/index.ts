@@ -3,5 +3,12 @@ import { expiredTokensJob } from './expiredTokens';
 import type { Job } from './job';
 import { pushRelayJob } from './pushRelay';
 import { remindersJob } from './reminders';
+import { strayFilesJob } from './strayFiles';
 
-export const JOBS: Job[] = [expiredTokensJob, nightlyBackupJob, remindersJob, pushRelayJob];
+export const JOBS: Job[] = [
+  expiredTokensJob,
+  strayFilesJob,
+  nightlyBackupJob,
+  remindersJob,
+  pushRelayJob,
+];

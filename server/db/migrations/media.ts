@@ -19,5 +19,7 @@ export const mediaSchema = [
     "childId" text not null references "children", "albumId" text not null,
     "createdAt" text not null, primary key ("itemId", "childId"))`,
   `create index "mediaTagsByDay" on "mediaTags" ("childId", "createdAt", "itemId")`,
-  `create index "mediaTagsByAlbum" on "mediaTags" ("childId", "albumId", "createdAt", "itemId")`,
+  `create index "mediaTagsByAlbum" on "mediaTags" ("childId", "albumId", "createdAt")`,
+  `create index "mediaTagsOfAlbum" on "mediaTags" ("albumId", "childId")`,
+  `create index "childrenByPortrait" on "children" ("photoId") where "photoId" is not null`,
 ];

@@ -1,11 +1,11 @@
 import { send } from '@fastify/send';
-import { STORED_FORMATS, type PictureSize } from '@kp/contract/rules/media';
+import type { PictureSize } from '@kp/contract/rules/media';
 import type { FastifyReply } from 'fastify';
 import { Problem } from '../../platform/errors';
 import { folderOf, variantName } from '../../platform/files/layout';
 import type { FileContext, FileRow } from './store';
 
-/** A private file leaves no copy in a browser or proxy. A public one may be withdrawn, so it is rechecked. */
+/** A private file leaves no copy in a browser or proxy.  */
 const cachingOf = ({ owner }: Pick<FileRow, 'owner'>) =>
   owner === 'catalogue' ? 'public, max-age=3600' : 'private, no-store';
 
@@ -24,10 +24,7 @@ export async function sendFile(
   if (statusCode === 404) throw new Problem('not_found');
   // A PDF can hold scripts, so a browser saves it and never shows it as a page of ours.
   if (file.type === 'pdf') {
-    reply.header(
-      'content-disposition',
-      `attachment; filename=file.${STORED_FORMATS.pdf.extension}`,
-    );
+    reply.header('content-disposition', 'attachment');
   }
   return reply
     .code(statusCode)

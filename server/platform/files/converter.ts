@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { extname } from 'node:path';
 import { Problem } from '../errors';
-import type { Measures, Outcome } from './convert';
+import { PACKAGE_ROOT } from '../paths';
+import type { Measures, Outcome } from './convert.worker';
 
 const TIME_LIMIT_MS = 120_000;
 const extension = extname(import.meta.filename);
@@ -14,7 +15,8 @@ const execArgv = extension === '.ts' ? ['--import', 'tsx'] : [];
  * of their own keeps that from the routes, and gives the memory back when it ends.
  */
 export async function convertApart(job: 'heic' | 'video', source: string, folder: string) {
-  const child = fork(`${import.meta.dirname}/convert${extension}`, [job, source, folder], {
+  const child = fork(`${import.meta.dirname}/convert.worker${extension}`, [job, source, folder], {
+    cwd: PACKAGE_ROOT,
     execArgv,
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     timeout: TIME_LIMIT_MS,

@@ -5,7 +5,7 @@ import { link, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { Problem } from '../errors';
-import type { Measures } from './convert';
+import type { Measures } from './convert.worker';
 import { convertApart } from './converter';
 import { erase, newScratchFolder, publish, variantName } from './layout';
 import { formatsOf, readStretch, sniff, type Format } from './sniff';
