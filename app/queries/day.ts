@@ -70,7 +70,3 @@ export function useKeepRecentDays(childIds: string[], today: CalendarDate) {
 /** The freshest account of a date's week, from whichever of its days was read last. */
 export const savedWeekOf = (id: string, date: CalendarDate) =>
   savedDays(id).find((day) => mondayOf(day.date) === mondayOf(date))?.week;
-
-/** On a return to the day: what was read on other screens may have changed its counts. */
-export const rereadShownDays = () =>
-  queryClient.refetchQueries({ queryKey: [DAY], type: 'active' }, { cancelRefetch: false });

@@ -51,7 +51,9 @@ const timelineItem = z.discriminatedUnion('kind', [
     albumTitle: z.string(),
     photos: z.number(),
     videos: z.number(),
-    files: z.array(storedFile),
+    files: z.array(
+      storedFile.pick({ publicId: true, type: true, durationSec: true, thumbhash: true }),
+    ),
   }),
   itemOf('note', { note }),
   itemOf('grade', { subjectId: z.string(), subject: translatedOut, value: z.number() }),

@@ -32,3 +32,11 @@ export function noteColumnsOf(draft: NoteDraft) {
   }
   return { ...plain, kind: 'text' as const, text };
 }
+
+const EXCERPT_LENGTH = 160;
+
+/** The start of a note, on one line. */
+export function excerptOf(text: string) {
+  const letters = Array.from(text.replace(/\s+/g, ' '));
+  return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
+}

@@ -1,7 +1,6 @@
 import { neighbourOf } from '@kp/contract/rules/day';
 import { isCalendarDate, type CalendarDate } from '@kp/contract/rules/time';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -15,13 +14,7 @@ import { INBOX_TITLE } from '../../i18n/words/inboxTitle';
 import { useShellWords } from '../../i18n/words/shell';
 import { useTodayWords } from '../../i18n/words/today';
 import { refetchVisible } from '../../queries/client';
-import {
-  rereadShownDays,
-  savedDays,
-  savedWeekOf,
-  useDay,
-  useKeepRecentDays,
-} from '../../queries/day';
+import { savedDays, savedWeekOf, useDay, useKeepRecentDays } from '../../queries/day';
 import { useChosenChild, type LinkedChild } from '../../stores/chosenChild';
 import { useMe } from '../../stores/session';
 import ChildSwitcher from '../common/ChildSwitcher';
@@ -127,7 +120,6 @@ export default function TodayScreen({ route }: ScreenProps<'Today'>) {
     useMe().children.map(({ id }) => id),
     today,
   );
-  useFocusEffect(useCallback(() => void rereadShownDays(), []));
   return (
     <Page scroll={!child}>
       {child ? (

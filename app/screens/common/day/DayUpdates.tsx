@@ -11,6 +11,7 @@ export default function DayUpdates() {
       onFrame('attendance.changed', ({ childId }) => refreshRecords(childId)),
       onFrame('day.changed', ({ childId }) => [refreshRecords(childId), refreshNotes(childId)]),
       onFrame('notification.new', () => refreshDays()),
+      onFrame('inbox.changed', () => refreshDays()),
     ];
     return () => stops.forEach((stop) => stop());
   }, []);

@@ -1,15 +1,9 @@
 import type { Day } from '@kp/contract/api/day';
+import { excerptOf } from '@kp/contract/rules/notes';
 import { useNavigation } from '@react-navigation/native';
 import Banner from '../../../components/Banner';
 import { useFormat } from '../../../i18n';
 import { useTodayWords } from '../../../i18n/words/today';
-
-const PREVIEW_LENGTH = 160;
-
-function preview(text: string) {
-  const letters = Array.from(text.replace(/\s+/g, ' '));
-  return letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
-}
 
 /** What waits for the parent, however old it is. */
 export default function NeedsYou({ day }: { day: Day }) {
@@ -23,7 +17,7 @@ export default function NeedsYou({ day }: { day: Day }) {
         <Banner
           icon="note-text"
           title={t('newNote', { author: unreadNote.authorName })}
-          text={preview(unreadNote.text)}
+          text={excerptOf(unreadNote.text)}
           onPress={() => navigation.navigate('Notes', { childId: day.child.id })}
         />
       )}
