@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { FileOwner } from '../db/tables/media';
 import { EVERYONE, type Viewer } from './actor';
+import { seesHomework } from './homework';
 import { seesItem } from './media';
 import type { AccessRule } from './rules';
 import { seesChild } from './visibility';
@@ -15,6 +16,9 @@ const heldBy =
 /** A file opens for whoever sees the record that holds it. The catalogue serves its own. */
 const HOLDERS: Partial<Record<FileOwner, ReturnType<typeof heldBy>>> = {
   album: heldBy('mediaItems.publicId', seesItem),
+  homework: heldBy('homeworkFiles.publicId', (viewer) =>
+    seesHomework(viewer, 'homeworkFiles.homeworkId'),
+  ),
   portrait: heldBy('children.photoId', (viewer) => seesChild(viewer, 'children.id')),
 };
 

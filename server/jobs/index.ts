@@ -1,6 +1,7 @@
 import { nightlyBackupJob } from './backups/nightly';
 import { expiredTokensJob } from './expiredTokens';
 import type { Job } from './job';
+import { missedHomeworkJob } from './missedHomework';
 import { pushRelayJob } from './pushRelay';
 import { remindersJob } from './reminders';
 import { strayFilesJob } from './strayFiles';
@@ -9,6 +10,7 @@ export const JOBS: Job[] = [
   expiredTokensJob,
   strayFilesJob,
   nightlyBackupJob,
+  missedHomeworkJob,
   remindersJob,
   pushRelayJob,
 ];

@@ -9,6 +9,7 @@ import {
 } from '@kp/contract/rules/language';
 import { formatMoney, fromQepik } from '@kp/contract/rules/money';
 import { dayOfMonth, monthOf, shiftDate } from '@kp/contract/rules/time';
+import { sql } from 'kysely';
 import { recipientsOf } from '../features/announcements/audience';
 import { transact, type Change } from '../live/change';
 import type { Context } from '../live/context';
@@ -19,6 +20,11 @@ const FIRST_REMINDER_DAY = 8;
 
 const WORDS = {
   event: { az: 'Sabah: {title}', en: 'Tomorrow: {title}', ru: 'Завтра: {title}' },
+  homework: {
+    az: '{name}: tapşırığın vaxtı sabah bitir',
+    en: '{name}: homework is due tomorrow',
+    ru: '{name}: завтра срок задания',
+  },
   due: {
     az: '{name}: ödəniş vaxtı yaxınlaşır',
     en: '{name}: payment is due soon',
@@ -110,12 +116,37 @@ async function remindOfPayments({ db, clock, notifyAll }: Change) {
   await notifyAll('parent', alerts, 'ignore');
 }
 
+async function remindOfHomework({ db, clock, notifyAll }: Change) {
+  const tomorrow = shiftDate(clock.today(), 1);
+  const undone = await db
+    .selectFrom('homeworkStatuses')
+    .innerJoin('homework', 'homework.id', 'homeworkStatuses.homeworkId')
+    .innerJoin('children', 'children.id', 'homeworkStatuses.childId')
+    .select(['homeworkId', 'childId', 'firstName', 'title'])
+    .where('state', '=', sql.lit('assigned'))
+    .where('homeworkStatuses.dueDate', '=', tomorrow)
+    .execute();
+  const alerts = undone.map(
+    ({ homeworkId, childId, firstName, title }) =>
+      ({
+        kind: 'reminder',
+        childId,
+        targetRef: `homework:${homeworkId}`,
+        key: `homework-tomorrow:${homeworkId}:${childId}:${tomorrow}`,
+        title: say('homework', () => ({ name: firstName })),
+        body: inEveryLanguage(() => title),
+      }) as const,
+  );
+  await notifyAll('parent', alerts, 'ignore');
+}
+
 /** Safe to run at any time and any number of times: the Inbox row's key says it was sent. */
 async function sendReminders(context: Context) {
   const { time } = context.clock.local();
   if (time < DAYTIME.from || time >= DAYTIME.until) return;
   await transact(context, remindOfEvents);
   await transact(context, remindOfPayments);
+  await transact(context, remindOfHomework);
 }
 
 export const remindersJob: Job = { name: 'reminders', pattern: '*/15 * * * *', run: sendReminders };
