@@ -60,6 +60,19 @@ test('a socket closed for a disabled account signs the user out', async () => {
   expect(useSession.getState()).toMatchObject({ user: null, signOutCause: 'disabled' });
 });
 
+test('a refused handshake is followed by one with a renewed token', async () => {
+  const me = ({ token }) => (token === 'access-2' ? USERS.parent : refuse('unauthenticated'));
+  const { socket } = await startApp({ live: false, replies: { 'GET /me': me } });
+  const refuseOld = (token, events) => {
+    if (token === 'access-2') return socket.transport(token, events);
+    setTimeout(() => events.onClose(1006));
+    return { send() {}, close() {} };
+  };
+  cleanUps.push(startLiveData(refuseOld));
+  await pass(1000);
+  expect(socket.tokens).toEqual(['access-2']);
+});
+
 test('a change during a first load is not lost', async () => {
   const late = new Promise((resolve) => setTimeout(resolve, 500, { state: 'old' }));
   const { api } = await renderScreen(Day, { replies: { [DAY]: () => late } });

@@ -1,6 +1,7 @@
 import type { ClientFrame, ServerFrame } from '@kp/contract/api/frames';
 import { SOCKET_SIGNED_OUT, SOCKET_UNAUTHENTICATED } from '@kp/contract/api/headers';
 import { create } from 'zustand';
+import { request } from './api';
 import { checkConnection, onForeground, useConnection } from './connection';
 import { createHandlers } from './handlers';
 import { API_URL } from './http';
@@ -82,7 +83,9 @@ export function startSocket(transport: SocketTransport = webSocket) {
   }
 
   function lose() {
-    void checkConnection();
+    // A refused handshake gives no reason. A request does, and renews the token or signs out.
+    if (useSocket.getState().ready) void checkConnection();
+    else request('GET /me').catch(checkConnection);
     retry();
   }
 
