@@ -61,6 +61,7 @@ const conversation = conversationRow.extend({ memberIds: z.array(z.string()), op
 export type Conversation = z.infer<typeof conversation>;
 
 const newMessage = z.object({ clientId: id, text: text(MESSAGE_LIMIT) });
+export const imageForm = z.object({ clientId: id });
 const readMark = z.object({ seq: z.int32().min(0).optional() });
 const inConversation = { conversationId: id };
 
@@ -113,7 +114,7 @@ export const chatRoutes = defineRoutes({
   'POST /conversations/:id/images': {
     summary: 'Send a picture',
     params: idParams,
-    form: z.object({ clientId: id }),
+    form: imageForm,
     reply: message,
   },
   'POST /conversations/:id/read': {

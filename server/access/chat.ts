@@ -16,6 +16,10 @@ export function seesConversation(viewer: Viewer) {
   return sql<SqlBool>`(${isMember} and ${seesChild(viewer, 'conversations.childId')})`;
 }
 
+export const seesMessage = (viewer: Viewer) =>
+  sql<SqlBool>`exists (select 1 from "conversations"
+    where "conversations"."id" = "messages"."conversationId" and ${seesConversation(viewer)})`;
+
 export const onConversation = ruleOn(visibleRows('conversations', seesConversation));
 
 export type Parties = Pick<

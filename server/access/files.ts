@@ -2,6 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { FileOwner } from '../db/tables/media';
 import { EVERYONE, type Viewer } from './actor';
 import { seesHomework } from './homework';
+import { seesMessage } from './chat';
 import { seesItem } from './media';
 import type { AccessRule } from './rules';
 import { seesChild } from './visibility';
@@ -19,6 +20,7 @@ const HOLDERS: Partial<Record<FileOwner, ReturnType<typeof heldBy>>> = {
   homework: heldBy('homeworkFiles.publicId', (viewer) =>
     seesHomework(viewer, 'homeworkFiles.homeworkId'),
   ),
+  chat: heldBy('messages.imageId', seesMessage),
   portrait: heldBy('children.photoId', (viewer) => seesChild(viewer, 'children.id')),
 };
 

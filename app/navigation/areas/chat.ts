@@ -17,10 +17,18 @@ export default {
       roles: SIGNED_IN,
       load: () => import('../../screens/common/ConversationsScreen'),
     },
+    Conversation: {
+      path: 'messages/:conversationId',
+      roles: SIGNED_IN,
+      load: () => import('../../screens/common/ConversationScreen'),
+    },
     NewConversation: {
       path: 'new-message',
       roles: SIGNED_IN,
       load: () => import('../../screens/common/NewConversationScreen'),
     },
   },
+  background: [
+    { roles: SIGNED_IN, load: () => import('../../screens/common/chat/ChatBackground') },
+  ],
 } satisfies Area;

@@ -144,6 +144,7 @@ test('4,000 characters pass and more are refused; staff talk stays out of the au
   const teacher = await connect(as.teacher);
   const frame = { type: 'message.send', conversationId: chat.id };
   teacher.send({ ...frame, clientId: randomUUID(), text: 'ə'.repeat(4000) });
+  await teacher.waitFor('message.new');
   const clientId = randomUUID();
   teacher.send({ ...frame, clientId, text: 'ə'.repeat(4001) });
   expect(await teacher.settled()).toMatchObject([

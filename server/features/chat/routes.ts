@@ -1,8 +1,11 @@
+import { imageForm } from '@kp/contract/api/chat';
 import { EVERYONE } from '../../access/actor';
 import { onConversation } from '../../access/chat';
+import { requireRecord } from '../../access/gate';
 import { anyOf, onChild } from '../../access/rules';
 import { transact } from '../../live/change';
 import { endpoint } from '../endpoint';
+import { withUpload } from '../files/store';
 import { listContacts, partiesFor } from './contacts';
 import {
   countUnreadMessages,
@@ -52,6 +55,19 @@ export const chatEndpoints = [
     const { message } = await sendMessage(call, { ...call.body, conversationId: call.params.id });
     return message;
   }),
+
+  endpoint('POST /conversations/:id/images', member, (call) =>
+    withUpload(
+      call,
+      { owner: 'chat', types: ['photo'], form: imageForm },
+      async (image, { clientId }) => {
+        // An upload takes time, in which the child may have left.
+        await requireRecord(member, call.db, call.actor, call);
+        const draft = { conversationId: call.params.id, clientId, text: '', image };
+        return (await sendMessage(call, draft)).message;
+      },
+    ),
+  ),
 
   endpoint('POST /conversations/:id/read', member, async (call) => {
     await transact(call, (change) =>
