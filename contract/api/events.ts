@@ -12,20 +12,24 @@ import {
   translatedOut,
 } from './values';
 
-export const eventBody = z
-  .object({
-    branchId: id,
-    /** Empty for the whole branch. */
-    groupIds: z.array(id).max(200).default([]),
-    title: translated(120),
-    startsAt: instant,
-    endsAt: instant,
-    place: optionalText(200).default(''),
-  })
-  .refine((event) => event.endsAt > event.startsAt, {
-    path: ['endsAt'],
-    message: 'event_ends_early',
-  });
+export const eventFields = z.object({
+  branchId: id,
+  /** Empty for the whole branch. */
+  groupIds: z.array(id).max(200).default([]),
+  title: translated(120),
+  startsAt: instant,
+  endsAt: instant,
+  place: optionalText(200).default(''),
+});
+
+export const endsAfterStart = z.superRefine<{ startsAt: string; endsAt: string }>(
+  ({ startsAt, endsAt }, context) => {
+    if (endsAt <= startsAt)
+      context.addIssue({ code: 'custom', path: ['endsAt'], message: 'event_ends_early' });
+  },
+);
+
+const eventBody = eventFields.check(endsAfterStart);
 
 export const eventSummaryOut = z.object({
   id: z.string(),

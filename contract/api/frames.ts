@@ -22,6 +22,9 @@ export type ServerFrame =
   | { type: 'access.changed' }
   | { type: 'attendance.changed'; childId: string; date: CalendarDate }
   | { type: 'day.changed'; childId: string; date: CalendarDate }
+  | { type: 'payments.changed'; childId: string }
+  /** A menu or an event changed in the branch of one of the user's children. */
+  | { type: 'plans.changed' }
   | {
       type: 'notification.new';
       id: string;

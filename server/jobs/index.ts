@@ -2,6 +2,7 @@ import { nightlyBackupJob } from './backups/nightly';
 import { expiredTokensJob } from './expiredTokens';
 import type { Job } from './job';
 import { missedHomeworkJob } from './missedHomework';
+import { monthlyChargesJob } from './monthlyCharges';
 import { pushRelayJob } from './pushRelay';
 import { remindersJob } from './reminders';
 import { strayFilesJob } from './strayFiles';
@@ -11,6 +12,7 @@ export const JOBS: Job[] = [
   strayFilesJob,
   nightlyBackupJob,
   missedHomeworkJob,
+  monthlyChargesJob,
   remindersJob,
   pushRelayJob,
 ];

@@ -1,20 +1,12 @@
 import { STORED_FORMATS } from '@kp/contract/rules/media';
 import { requestBytes } from '../api';
 import { exportedName, type FileExporter, type FileRef } from './exported';
+import { handToBrowser } from './saveBytes.web';
 import { fileCall } from './source';
-
-const DOWNLOAD_START_MS = 60_000;
 
 async function fetchCopy(file: FileRef) {
   const bytes = await requestBytes('GET /files/:publicId', fileCall(file.publicId));
   return new File([bytes], exportedName(file), { type: STORED_FORMATS[file.type].mimeType });
-}
-
-function handToBrowser(copy: File) {
-  const href = URL.createObjectURL(copy);
-  Object.assign(document.createElement('a'), { href, download: copy.name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
-  return 'downloaded' as const;
 }
 
 export const exporter: FileExporter = {

@@ -1,0 +1,71 @@
+import type { ChargeFilter } from '@kp/contract/api/payments';
+import { fullName } from '@kp/contract/rules/names';
+import { sql, type SqlBool } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { seesBranch } from '../../access/visibility';
+import { matchesSearch, readPage } from '../../db/helpers';
+import type { Db } from '../../db/tables/index';
+import { balanceOf, sumsOut } from './statement';
+
+const unpaid = sql<SqlBool>`"charges"."paid" < "charges"."amount"`;
+
+function chargesIn(db: Db, actor: Actor, { month, branchId, show, search }: ChargeFilter) {
+  let branches = db.selectFrom('branches').select('id').where(seesBranch(actor, 'branches.id'));
+  if (branchId) branches = branches.where('id', '=', branchId);
+  return db
+    .selectFrom('children')
+    .innerJoin('charges', 'charges.childId', 'children.id')
+    .where('month', '=', month)
+    .where('children.branchId', 'in', branches)
+    .where(matchesSearch('children.search', search))
+    .$if(show !== 'all', (query) =>
+      query.where((eb) => (show === 'unpaid' ? unpaid : eb.not(unpaid))),
+    );
+}
+
+export async function readCharges(
+  db: Db,
+  actor: Actor,
+  filter: ChargeFilter,
+  page: { cursor?: string; size?: number },
+) {
+  const { items, nextCursor } = await readPage(
+    chargesIn(db, actor, filter).select([
+      'children.id',
+      'sortKey',
+      'firstName',
+      'lastName',
+      'branchId',
+      'month',
+      'amount',
+      'paid',
+    ]),
+    { by: ['children.sortKey', 'children.id'], ...page },
+  );
+  return {
+    items: items.map((row) => ({
+      id: row.id,
+      name: fullName(row),
+      branchId: row.branchId,
+      ...balanceOf(row, actor.today),
+    })),
+    nextCursor,
+  };
+}
+
+export async function readMonthTotals(
+  db: Db,
+  actor: Actor,
+  filter: Pick<ChargeFilter, 'month' | 'branchId'>,
+) {
+  const sum = (of: string) => sql<number>`coalesce(sum(${sql.ref(of)}), 0)`;
+  const total = await chargesIn(db, actor, { ...filter, show: 'all' })
+    .select([
+      sum('amount').as('amount'),
+      sum('paid').as('paid'),
+      sql<number>`coalesce(sum("amount" - "paid") filter (where ${unpaid}), 0)`.as('remainder'),
+      sql<number>`count(*) filter (where ${unpaid})`.as('unpaidCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...sumsOut(total), unpaidCount: total.unpaidCount };
+}
