@@ -7,4 +7,5 @@ export const eventsSchema = [
   `create table "eventGroups" (
     "eventId" text not null references "events" on delete cascade,
     "groupId" text not null references "groups", primary key ("eventId", "groupId"))`,
+  `create index "notificationsByReminder" on "notifications" ("targetRef") where "kind" = 'reminder'`,
 ];

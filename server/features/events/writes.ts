@@ -1,5 +1,6 @@
 import type { RouteInput } from '@kp/contract/api/index';
 import { foldForSearch } from '@kp/contract/rules/search';
+import { sql } from 'kysely';
 import { insertMany } from '../../db/helpers';
 import type { Db } from '../../db/tables/index';
 import { newId } from '../../db/values';
@@ -49,6 +50,7 @@ async function setGroups(db: Db, eventId: string, { branchId, groupIds }: EventB
 async function withdrawReminders(change: Change, id: string) {
   const rows = await change.db
     .deleteFrom('notifications')
+    .where('kind', '=', sql.lit('reminder' as const))
     .where('targetRef', '=', `event:${id}`)
     .returning('userId')
     .execute();
