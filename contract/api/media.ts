@@ -41,6 +41,8 @@ const childIds = z
   .max(TAG_LIMIT)
   .transform((ids) => [...new Set(ids)]);
 
+export const itemTags = z.object({ childIds });
+
 const jsonText = z.string().transform((value, context): unknown => {
   try {
     return JSON.parse(value || '[]');
@@ -100,7 +102,7 @@ export const mediaRoutes = defineRoutes({
   'PATCH /media/:id': {
     summary: 'Change which children an item is tagged with',
     params: idParams,
-    body: z.object({ childIds }),
+    body: itemTags,
     reply: mediaItem,
   },
   'DELETE /media/:id': { summary: 'Delete an item and its file', params: idParams, reply: doneOut },

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { toast } from '../../../components/overlays';
 import { useKitWords } from '../../../i18n/words/kit';
 import { useLoaded } from '../deferred';
 import type { Viewed, ViewerProps } from './viewed';
 
-export const loadViewer = () => import('./Viewer');
+const loadViewer = () => import('./Viewer');
 
 /** The full-screen viewer, open while mounted. Its heavy libraries load only now. */
 export default function LazyViewer<Item extends Viewed>(props: ViewerProps<Item>) {
@@ -15,5 +15,7 @@ export default function LazyViewer<Item extends Viewed>(props: ViewerProps<Item>
     toast(useKitWords.t('loadFailed'), { failed: true });
     onClose();
   }, [failed, onClose]);
-  return Viewer ? <Viewer {...props} /> : null;
+  // Loading a component loses its type parameter.
+  const Opened = Viewer as ComponentType<ViewerProps<Item>> | undefined;
+  return Opened ? <Opened {...props} /> : null;
 }

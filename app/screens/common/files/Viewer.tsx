@@ -77,7 +77,7 @@ export default function Viewer<Item extends Viewed>(props: ViewerProps<Item>) {
       icon={way === 'share' ? 'share-variant' : 'download'}
       variant="white"
       compact
-      className="grow"
+      className="flex-1"
       busy={busy === way}
       disabled={offline || busy !== null}
       onPress={() => {
@@ -130,7 +130,7 @@ export default function Viewer<Item extends Viewed>(props: ViewerProps<Item>) {
             style={{ paddingBottom: insets.bottom + 16 }}
           >
             {renderExtra?.(item)}
-            <View className="flex-row flex-wrap gap-2">
+            <View className="flex-row gap-2">
               {exportButton('share')}
               {exportButton('save')}
             </View>

@@ -1,0 +1,17 @@
+import { fullName } from '@kp/contract/rules/names';
+import { useRouteQuery } from '../../../queries/routes';
+import { useToday } from '../../../i18n';
+
+/** The children of a group, as today's roster has them. */
+export function useTaggable(groupId?: string | null) {
+  const params = { id: groupId ?? '', date: useToday() };
+  const roster = useRouteQuery('GET /groups/:id/roster/:date', { params }, { enabled: !!groupId });
+  const children = roster.data?.children.map((child, _, all) => ({
+    id: child.id,
+    name: all.some((other) => other !== child && other.firstName === child.firstName)
+      ? fullName(child)
+      : child.firstName,
+    here: child.attendance?.status === 'present',
+  }));
+  return { ...roster, data: children };
+}
