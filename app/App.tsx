@@ -5,7 +5,9 @@ import { useEffect, useState } from 'react';
 import { useFontsReady } from './config/fonts';
 import RootNavigator, { prepareNavigation } from './navigation/RootNavigator';
 import Providers from './Providers';
+import { adoptInlinedCatalogue } from './queries/catalogue';
 import { startData } from './queries/lifecycle';
+import { dismissFirstContent } from './services/firstContent';
 import { startWebApp } from './services/webApp';
 
 void SplashScreen.preventAutoHideAsync();
@@ -13,6 +15,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Everything here reads the device. Nothing waits for the server. */
 async function start() {
   await startData();
+  adoptInlinedCatalogue();
   startWebApp();
   await prepareNavigation();
 }
@@ -26,7 +29,9 @@ export default function App() {
   // If the device's storage cannot be read, the app still opens, signed out.
   useEffect(() => void starting.finally(() => setStarted(true)), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    dismissFirstContent();
   }, [ready]);
 
   return (

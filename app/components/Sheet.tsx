@@ -22,6 +22,8 @@ export type SheetProps = {
   /** Stays under the title as the content scrolls. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** In a wide window, makes room for three languages side by side. */
+  wide?: boolean;
   children: ReactNode;
 };
 
@@ -33,6 +35,7 @@ export default function Sheet({
   onClose,
   header,
   footer,
+  wide,
   children,
 }: SheetProps) {
   const t = useKitWords();
@@ -52,7 +55,7 @@ export default function Sheet({
         className={`flex-1 items-center bg-ink/50 ${floating ? 'justify-center' : 'justify-end'}`}
       >
         <View
-          className={`z-10 w-full shrink bg-white ${floating ? 'mb-6 max-w-lg rounded-[30px]' : 'rounded-t-[30px]'}`}
+          className={`z-10 w-full shrink bg-white ${floating ? `mb-6 rounded-[30px] ${wide ? 'max-w-4xl' : 'max-w-lg'}` : 'rounded-t-[30px]'}`}
           style={{ marginTop: top + 24, paddingBottom: bottom + 12 }}
         >
           <View className="gap-3 px-5 pb-2 pt-5">

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { CATALOGUE_LIMITS, PHOTO_SIZES } from '../rules/catalogue';
+import { CATALOGUE_LIMITS } from '../rules/catalogue';
+import { PICTURE_SIZES } from '../rules/media';
 import {
   branchBody,
   branchOut,
@@ -25,8 +26,6 @@ export type Service = z.infer<typeof serviceOut>;
 export type BranchPhoto = z.infer<typeof photoOut>;
 export type ContactLink = Branch['links'][number];
 
-const size = z.enum(PHOTO_SIZES);
-
 export const catalogueRoutes = defineRoutes({
   'GET /catalogue': {
     summary: 'The institution and its active branches, courses and services, with an ETag',
@@ -34,7 +33,7 @@ export const catalogueRoutes = defineRoutes({
   },
   'GET /catalogue/photos/:id/:size': {
     summary: 'A picture of an active branch',
-    params: z.object({ id, size }),
+    params: z.object({ id, size: z.enum(PICTURE_SIZES) }),
     reply: 'bytes',
   },
   'PUT /institution': {
@@ -81,11 +80,6 @@ export const catalogueRoutes = defineRoutes({
     params: idParams,
     body: z.object({ ids: z.array(id).max(CATALOGUE_LIMITS.photos) }),
     reply: doneOut,
-  },
-  'GET /branches/:id/photos/:photoId/:size': {
-    summary: 'A picture of one of the caller’s branches, active or not',
-    params: z.object({ id, photoId: id, size }),
-    reply: 'bytes',
   },
   'DELETE /branches/:id/photos/:photoId': {
     summary: 'Remove a photo',

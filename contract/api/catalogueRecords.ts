@@ -162,10 +162,11 @@ export const serviceOut = z.object({
 });
 
 export const photoOut = z.object({
+  /** Also the `publicId` of its file. */
   id: z.string(),
   width: z.number(),
   height: z.number(),
-  thumbhash: z.string(),
+  thumbhash: z.string().nullable(),
 });
 
 export const branchOut = z.object({

@@ -50,9 +50,6 @@ export const SERVICE_TOPICS = [
   'trip',
 ] as const;
 
-export const PHOTO_SIZES = ['small', 'medium', 'large'] as const;
-
 export type TeachingLanguage = (typeof TEACHING_LANGUAGES)[number];
 export type LinkKind = (typeof LINK_KINDS)[number];
 export type Topic = (typeof COURSE_TOPICS)[number] | (typeof SERVICE_TOPICS)[number];
-export type PhotoSize = (typeof PHOTO_SIZES)[number];

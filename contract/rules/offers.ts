@@ -1,6 +1,7 @@
 import type { Branch, Course, Service } from '../api/catalogue';
 import { fitsAge, spanOf } from './ages';
 import { TEACHING_LANGUAGES, type TeachingLanguage } from './catalogue';
+import { LANGUAGES, pickText, type Translated } from './language';
 import { fromQepik, toQepik, type Money } from './money';
 
 /** A programme, a course or a service. */
@@ -77,3 +78,9 @@ export function estimateOf(branch: Branch, picked: readonly string[]) {
 }
 
 export type Estimate = ReturnType<typeof estimateOf>;
+
+/** The languages in which some written text is still missing. */
+export const missingLanguages = (texts: readonly Translated[]) =>
+  LANGUAGES.filter((language) =>
+    texts.some((text) => pickText(text, language) && !text[language]?.trim()),
+  );

@@ -5,7 +5,7 @@ import { seesHomework } from './homework';
 import { seesMessage } from './chat';
 import { seesItem } from './media';
 import type { AccessRule } from './rules';
-import { seesChild } from './visibility';
+import { administers, seesChild } from './visibility';
 
 /** Whether a row of the column's table holds the file, and the viewer `sees` that row. */
 const heldBy =
@@ -14,13 +14,14 @@ const heldBy =
     sql`select 1 from ${sql.table(column.slice(0, column.indexOf('.')))}
       where ${sql.ref(column)} = ${publicId} and ${sees(viewer)}`;
 
-/** A file opens for whoever sees the record that holds it. The catalogue serves its own. */
+/** A file opens for whoever sees the record that holds it. Guests have a route of their own. */
 const HOLDERS: Partial<Record<FileOwner, ReturnType<typeof heldBy>>> = {
   album: heldBy('mediaItems.publicId', seesItem),
   homework: heldBy('homeworkFiles.publicId', (viewer) =>
     seesHomework(viewer, 'homeworkFiles.homeworkId'),
   ),
   chat: heldBy('messages.imageId', seesMessage),
+  catalogue: heldBy('branchPhotos.publicId', ({ id }) => administers(id, 'branchPhotos.branchId')),
   portrait: heldBy('children.photoId', (viewer) => seesChild(viewer, 'children.id')),
 };
 

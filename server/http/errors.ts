@@ -19,9 +19,9 @@ const CAUSES: [RegExp, ProblemCode][] = [
 /** The PostgreSQL driver gives these no code. */
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when|Client has encountered a)/;
 
-export function languageOf(request: FastifyRequest): Language {
+export function languageOf(request: FastifyRequest, otherwise: Language = 'en'): Language {
   const asked = request.headers['accept-language']?.slice(0, 2).toLowerCase();
-  return isLanguage(asked) ? asked : 'en';
+  return isLanguage(asked) ? asked : otherwise;
 }
 
 function codeOf({ code = '', statusCode = 500, message }: FastifyError): ProblemCode {

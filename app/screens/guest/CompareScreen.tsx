@@ -40,7 +40,7 @@ function ColumnHeads({ branches }: { branches: Branch[] }) {
           onPress={() => navigation.navigate('BranchDetail', { id })}
         >
           <View className="h-14 overflow-hidden rounded-xl">
-            <BranchPicture photo={photos[0]} size="small" />
+            <BranchPicture photo={photos[0]} size="thumb" />
           </View>
           <Text variant="caption" weight="black" tone="ink" numberOfLines={2}>
             {format.text(name)}

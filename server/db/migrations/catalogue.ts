@@ -3,8 +3,7 @@ export const catalogueSchema = [
     "id" text primary key, "name" jsonb not null, "about" jsonb not null, "phone" text,
     "links" jsonb not null)`,
   `create table "branchPhotos" (
-    "id" text primary key, "branchId" text not null references "branches",
-    "position" integer not null, "width" integer not null, "height" integer not null,
-    "thumbhash" text not null)`,
+    "publicId" text primary key, "branchId" text not null references "branches",
+    "position" integer not null)`,
   `create index "branchPhotosByBranch" on "branchPhotos" ("branchId", "position")`,
 ];

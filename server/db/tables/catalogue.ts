@@ -25,14 +25,7 @@ export interface CatalogueTables {
     links: ContactLink[];
   };
   closedDays: { branchId: string; date: CalendarDate; reason: Translated };
-  branchPhotos: {
-    id: string;
-    branchId: string;
-    position: number;
-    width: number;
-    height: number;
-    thumbhash: string;
-  };
+  branchPhotos: { publicId: string; branchId: string; position: number };
   courses: Listed & {
     branchId: string;
     kind: Course['kind'];

@@ -7,7 +7,7 @@ import type { FileContext, FileRow } from './store';
 
 /** A private file leaves no copy in a browser or proxy.  */
 const cachingOf = ({ owner }: Pick<FileRow, 'owner'>) =>
-  owner === 'catalogue' ? 'public, max-age=3600' : 'private, no-store';
+  owner === 'catalogue' ? 'private, no-cache' : 'private, no-store';
 
 /** Streams a file, or the range that the request asks for. The caller has checked access. */
 export async function sendFile(

@@ -29,7 +29,7 @@ export default function Gallery({ branch }: { branch: Branch }) {
       style={{ height }}
     >
       <View className="pointer-events-none absolute inset-0">
-        {photos.length === 0 && <BranchPicture photo={undefined} size="medium" />}
+        {photos.length === 0 && <BranchPicture photo={undefined} size="card" />}
       </View>
       <View className="absolute left-4 top-3 z-10">
         {onBack && (

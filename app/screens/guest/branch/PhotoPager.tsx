@@ -47,7 +47,7 @@ export default function PhotoPager({ photos, width, height, startAt = 0, onOpen 
             style={{ width, height }}
           >
             {Math.abs(place - index) <= 1 && (
-              <BranchPicture photo={photo} size={onOpen ? 'medium' : 'large'} whole={!onOpen} />
+              <BranchPicture photo={photo} size={onOpen ? 'card' : 'full'} whole={!onOpen} />
             )}
           </Frame>
         ))}

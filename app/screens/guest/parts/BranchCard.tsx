@@ -27,7 +27,7 @@ export default memo(function BranchCard({ branch, ...wishes }: { branch: Branch 
         onPress={() => navigation.navigate('BranchDetail', { id: branch.id })}
       >
         <View className="aspect-[2.1]">
-          <BranchPicture photo={branch.photos[0]} size="medium" />
+          <BranchPicture photo={branch.photos[0]} size="card" />
         </View>
         <View className="gap-2.5 p-3.5">
           <View className="flex-row items-start gap-3">

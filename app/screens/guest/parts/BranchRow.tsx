@@ -15,7 +15,7 @@ export default function BranchRow({ branch, ...row }: { branch: Branch } & Parti
       subtitle={dotted(format.text(branch.district), branch.address)}
       leading={
         <View className="h-12 w-12 overflow-hidden rounded-xl">
-          <BranchPicture photo={branch.photos[0]} size="small" />
+          <BranchPicture photo={branch.photos[0]} size="thumb" />
         </View>
       }
       onPress={() => navigation.navigate('BranchDetail', { id: branch.id }, { pop: true })}
