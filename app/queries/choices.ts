@@ -1,7 +1,7 @@
 import type { Choices } from '@kp/contract/api/people';
 import { useRouteQuery } from './routes';
 
-const NONE: Choices = { branches: [], groups: [], courses: [] };
+const NONE: Choices = { branches: [], teachers: [], groups: [], courses: [] };
 
 /** Read again whenever a screen or form opens, so that a new branch or group is there to choose. */
 export const useChoicesQuery = () => useRouteQuery('GET /console/choices', {}, { staleTime: 0 });

@@ -27,7 +27,9 @@ const ids = z
   .array(id)
   .max(100)
   .transform((all) => [...new Set(all)]);
-export const personName = text(60);
+
+/** The longest texts, in a form and in an imported file alike. */
+export const LIMITS = { name: 60, displayName: 120, relation: 40, allergies: 300 };
 
 const login = text(100).transform((typed, context) => {
   const result = readLogin(typed);
@@ -37,10 +39,12 @@ const login = text(100).transform((typed, context) => {
 });
 const accountStatus = z.enum(['active', 'disabled']);
 
+export const linkBody = z.object({ relation: text(LIMITS.relation) });
+
 export const accountBody = z.object({
   role,
   login,
-  displayName: text(120),
+  displayName: text(LIMITS.displayName),
   branchIds: ids,
   allBranches: z.boolean().optional(),
   language: language.optional(),
@@ -65,11 +69,11 @@ export type AccountRecord = z.infer<typeof account>;
 const issued = account.extend({ temporaryPassword: z.string() });
 
 export const childBody = z.object({
-  firstName: personName,
-  lastName: personName,
+  firstName: text(LIMITS.name),
+  lastName: text(LIMITS.name),
   birthDate: calendarDate,
   branchId: id,
-  allergies: optionalText(300).optional(),
+  allergies: optionalText(LIMITS.allergies).optional(),
 });
 
 const child = z.object({
@@ -89,12 +93,11 @@ const child = z.object({
 });
 export type ChildRecord = z.infer<typeof child>;
 
-export const linkBody = z.object({ relation: text(40) });
 const linkParams = z.object({ id, userId: id });
 
 export const groupBody = z.object({
   branchId: id,
-  name: text(60),
+  name: text(LIMITS.name),
   programmeId: id.nullable().optional(),
   teacherIds: ids.optional(),
   active: z.boolean().optional(),
@@ -153,6 +156,7 @@ export type EnrolmentRecord = z.infer<typeof enrolment>;
 const offer = { id: z.string(), branchId: z.string(), monthlyFee: z.string().nullable() };
 const choices = z.object({
   branches: z.array(z.object({ id: z.string(), name: translatedOut, active: z.boolean() })),
+  teachers: z.array(named.extend({ branchIds: z.array(z.string()) })),
   groups: z.array(z.object({ ...offer, name: z.string() })),
   courses: z.array(
     z.object({ ...offer, title: translatedOut, kind: z.enum(['programme', 'course']) }),
@@ -171,7 +175,7 @@ export type Headcount = z.infer<typeof headcount>;
 
 export const peopleRoutes = defineRoutes({
   'GET /console/choices': {
-    summary: 'The branches, active groups and active courses that an administrator chooses from',
+    summary: 'The branches, teachers, groups and courses that an administrator chooses from',
     reply: choices,
   },
   'GET /console/overview': {
@@ -183,6 +187,7 @@ export const peopleRoutes = defineRoutes({
       groups: z.array(named.extend({ branchId: z.string(), attendance: headcount })),
       hasChildren: z.boolean(),
       hasTeachers: z.boolean(),
+      hasTaughtGroups: z.boolean(),
     }),
   },
 
@@ -194,7 +199,7 @@ export const peopleRoutes = defineRoutes({
   'GET /users/:id': { summary: 'One account', params: idParams, reply: account },
   'POST /users': {
     summary: 'Create an account. Its password is shown this once',
-    body: accountBody,
+    body: accountBody.extend({ link: linkBody.extend({ childId: id }).optional() }),
     reply: issued,
   },
   'PATCH /users/:id': {
@@ -223,6 +228,17 @@ export const peopleRoutes = defineRoutes({
     summary: 'Edit a child. Archiving it or changing its branch ends its enrolments',
     params: idParams,
     body: childBody.extend({ active: z.boolean() }).partial(),
+    reply: child,
+  },
+  'PUT /children/:id/photo': {
+    summary: 'Set a child’s photo',
+    params: idParams,
+    form: z.object({}),
+    reply: child,
+  },
+  'DELETE /children/:id/photo': {
+    summary: 'Remove a child’s photo',
+    params: idParams,
     reply: child,
   },
   'PUT /children/:id/parents/:userId': {

@@ -50,6 +50,9 @@ export const peopleSchema = [
     "parentId" text not null references "users", "childId" text not null references "children",
     "relation" text not null, "createdAt" text not null, primary key ("parentId", "childId"))`,
   `create index "parentLinksByChild" on "parentLinks" ("childId", "parentId")`,
+  `create table "removedLinks" (
+    "childId" text not null references "children", "parentId" text not null references "users",
+    primary key ("childId", "parentId"))`,
   `create table "groups" (
     "id" text primary key, "branchId" text not null references "branches", "name" text not null,
     "programmeId" text references "courses", "active" boolean not null, "search" text not null,

@@ -40,6 +40,8 @@ export interface PeopleTables {
       active: boolean;
     };
   parentLinks: { parentId: string; childId: string; relation: string; createdAt: string };
+  /** Links that an administrator removed, which an import must not bring back. */
+  removedLinks: { childId: string; parentId: string };
   groups: Created &
     Named & { branchId: string; name: string; programmeId: string | null; active: boolean };
   groupTeachers: { teacherId: string; groupId: string };

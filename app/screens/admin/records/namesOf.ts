@@ -1,0 +1,1 @@
+export const namesOf = (records: { name: string }[]) => records.map(({ name }) => name).join(', ');
