@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ATTENDANCE_STATUSES, BATCH_LIMIT, TAPS } from '../rules/attendance';
+import { ATTENDANCE_STATUSES, BATCH_LIMIT, TAPS, visitsProblem } from '../rules/attendance';
 import { careEntryOut, napOut } from './care';
 import { menuDayOut } from './menus';
 import { note } from './notes';
@@ -10,16 +10,21 @@ const status = z.enum(ATTENDANCE_STATUSES);
 export const pickedUpBy = optionalText(100).nullish();
 
 /** A time left out stays as it is; null clears it. */
-export const attendanceBody = z.object({
-  status,
-  arrivedAt: clockTime.nullish(),
-  leftAt: clockTime.nullish(),
-  pickedUpBy,
-  /** Corrects this visit instead of the day's first arrival and last departure. */
-  visitId: id.optional(),
-  /** The revision that the caller saw, null for none. If it has moved on, the reply is 409. */
-  seen: id.nullish(),
-});
+export const attendanceBody = z
+  .object({
+    status,
+    arrivedAt: clockTime.nullish(),
+    leftAt: clockTime.nullish(),
+    pickedUpBy,
+    /** Corrects this visit instead of the day's first arrival and last departure. */
+    visitId: id.optional(),
+    /** The revision that the caller saw, null for none. If it has moved on, the reply is 409. */
+    seen: id.nullish(),
+  })
+  .superRefine(({ status, arrivedAt, leftAt = null }, context) => {
+    const problem = status === 'present' && arrivedAt && visitsProblem([{ arrivedAt, leftAt }]);
+    if (problem) context.addIssue({ code: 'custom', message: problem.code, path: ['leftAt'] });
+  });
 export type AttendanceChange = z.output<typeof attendanceBody>;
 
 const departure = { leftAt: z.string().nullable(), pickedUpBy: z.string().nullable() };

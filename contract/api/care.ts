@@ -37,6 +37,22 @@ const written = {
 const newEntry = careWith({ ...written, childId: id }, sleepDetail);
 export type NewCareEntry = z.output<typeof newEntry>;
 
+/** One entry as a form takes it. A nap's time is its end. */
+export const careForm = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('meal'), detail: mealDetail, time: clockTime, note: careNote }),
+  z.object({ type: z.literal('sleep'), detail: sleepDetail, note: careNote }),
+  z.object({ type: z.literal('mood'), detail: moodDetail, time: clockTime, note: careNote }),
+  z.object({ type: z.literal('toilet'), detail: toiletDetail, time: clockTime, note: careNote }),
+]);
+
+/** A group's nap: a timer from `start` or from now, or with an `end` a finished one. */
+export const napForm = z
+  .object({ start: clockTime.nullable(), end: clockTime.nullable() })
+  .superRefine(({ start, end }, context) => {
+    const problem = end && (start ? sleepProblem({ start, end }) : 'sleep_start_required');
+    if (problem) context.addIssue({ code: 'custom', message: problem, path: ['end'] });
+  });
+
 export const careEntryOut = careWith(
   {
     id: z.string(),

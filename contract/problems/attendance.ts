@@ -4,9 +4,9 @@ import { defineProblems } from './definition';
 export const attendanceProblems = defineProblems({
   left_before_arrival: {
     status: 400,
-    az: 'Gediş vaxtı gəliş vaxtından ({time}) əvvəl ola bilməz.',
-    en: 'Check-out cannot be before check-in at {time}.',
-    ru: 'Уход не может быть раньше прихода в {time}.',
+    az: 'Gediş vaxtı gəliş vaxtından əvvəl ola bilməz.',
+    en: 'Check-out cannot be before check-in.',
+    ru: 'Уход не может быть раньше прихода.',
   },
   visits_overlap: {
     status: 400,

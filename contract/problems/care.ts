@@ -7,6 +7,12 @@ export const careProblems = defineProblems({
     en: 'A nap must end after it starts.',
     ru: 'Сон должен закончиться позже, чем начался.',
   },
+  sleep_start_required: {
+    status: 400,
+    az: 'Yuxunun başlanğıcını da daxil edin.',
+    en: 'Enter when the nap began, too.',
+    ru: 'Укажите и начало сна.',
+  },
   sleep_too_long: {
     status: 400,
     az: 'Yuxu 4 saatdan uzun ola bilməz.',

@@ -22,7 +22,7 @@ export const isAway = (status?: AttendanceStatus | null) =>
 export const isLaterToday = (date: CalendarDate, time: ClockTime, now: LocalTime) =>
   date === now.date && time > now.time;
 
-/** The first thing that is out of order in a day's visits, and the field to blame. */
+/** The first thing that is out of order in a day's visits. */
 export function visitsProblem(visits: readonly Visit[]) {
   for (const [index, visit] of visits.entries()) {
     if (visit.leftAt !== null && visit.leftAt < visit.arrivedAt) {
