@@ -5,6 +5,7 @@ import Portrait from '../../components/Portrait';
 import { useAccountWords } from '../../i18n/words/account';
 import { chooseChild, useChosenChild } from '../../stores/chosenChild';
 import { useMe } from '../../stores/session';
+import PrivatePicture from './files/PrivatePicture';
 
 /** The chosen child's portrait, which opens the list of linked children. */
 export default function ChildSwitcher() {
@@ -15,7 +16,16 @@ export default function ChildSwitcher() {
   if (!child) return null;
   return (
     <>
-      <Portrait name={child.firstName} label={t('switchChild')} onPress={() => setChoosing(true)} />
+      <Portrait
+        name={child.firstName}
+        picture={
+          child.photoId && (
+            <PrivatePicture key={child.photoId} publicId={child.photoId} size="thumb" />
+          )
+        }
+        label={t('switchChild')}
+        onPress={() => setChoosing(true)}
+      />
       <ChoiceSheet
         visible={choosing}
         title={t('switchChild')}

@@ -1,6 +1,7 @@
 import { neighbourOf } from '@kp/contract/rules/day';
 import { isCalendarDate, type CalendarDate } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -35,13 +36,12 @@ import WeekStrip from './today/WeekStrip';
 /** With the rows as its direct children, a phone holds the row being read in place. Browsers do. */
 const HOLD_POSITION = { minIndexForVisible: 0 };
 
-type Props = { child: LinkedChild; date: CalendarDate };
+type Props = { child: LinkedChild; date: CalendarDate; onDate: (date: CalendarDate) => void };
 
-function ChildDay({ child, date }: Props) {
+function ChildDay({ child, date, onDate }: Props) {
   const t = useTodayWords();
   const format = useFormat();
   const inboxTitle = INBOX_TITLE[useLanguage()];
-  const navigation = useNavigation<{ setParams(params: { date?: CalendarDate }): void }>();
   const { navigate } = useNavigation();
   const today = useToday();
   const isToday = date === today;
@@ -51,13 +51,10 @@ function ChildDay({ child, date }: Props) {
   const latest = useDay(child.id, today).data ?? savedDays(child.id)[0];
   const week = savedWeekOf(child.id, date);
   const lookedAt = useLookedAt(child.id, useIsWatched(), isToday ? day?.asOf : undefined);
-  // No date in the address means today, so an app left open rolls over at midnight.
-  const handleDate = (next: CalendarDate) =>
-    navigation.setParams({ date: next === today ? undefined : next });
 
   return (
     <View className="-mx-5 -mt-4 flex-1">
-      <Swipe onStep={(step) => handleDate(neighbourOf(date, step, today, week))}>
+      <Swipe onStep={(step) => onDate(neighbourOf(date, step, today, week))}>
         <ScrollView
           tabIndex={0}
           refreshControl={usePullToRefresh(refetchVisible)}
@@ -92,17 +89,17 @@ function ChildDay({ child, date }: Props) {
           />
           {latest && <NeedsYou day={latest} />}
           <Notices childId={child.id} date={date} delivered={day?.notices ?? []} />
-          <WeekStrip date={date} week={week} onChange={handleDate} />
+          <WeekStrip date={date} week={week} onChange={onDate} />
           {!isToday && (
             <Button
               compact
               variant="secondary"
               icon="calendar-today"
               label={t('backToToday')}
-              onPress={() => handleDate(today)}
+              onPress={() => onDate(today)}
             />
           )}
-          {day && <DayStory day={day} lookedAt={lookedAt} onChangeDate={handleDate} />}
+          {day && <DayStory day={day} lookedAt={lookedAt} onChangeDate={onDate} />}
           {day && <DayAhead day={day} />}
           {!day && !shown.error && <Skeleton />}
         </ScrollView>
@@ -116,6 +113,11 @@ export default function TodayScreen({ route }: ScreenProps<'Today'>) {
   const child = useChosenChild();
   const today = useToday();
   const asked = route.params?.date ?? '';
+  const { setParams } = useNavigation<{ setParams(params: { date?: CalendarDate }): void }>();
+  // No date in the address means today, so an app left open rolls over at midnight.
+  useEffect(() => {
+    if (asked === today) setParams({ date: undefined });
+  }, [asked, today, setParams]);
   useKeepRecentDays(
     useMe().children.map(({ id }) => id),
     today,
@@ -123,7 +125,12 @@ export default function TodayScreen({ route }: ScreenProps<'Today'>) {
   return (
     <Page scroll={!child}>
       {child ? (
-        <ChildDay key={child.id} child={child} date={isCalendarDate(asked) ? asked : today} />
+        <ChildDay
+          key={child.id}
+          child={child}
+          date={isCalendarDate(asked) ? asked : today}
+          onDate={(date) => setParams({ date: date === today ? undefined : date })}
+        />
       ) : (
         <>
           <PageHeader title={t('Today')} />

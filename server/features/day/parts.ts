@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { invitesChild } from '../../access/events';
 import { gathered, type Nesting } from '../../db/gathered';
 import type { Db } from '../../db/tables/index';
+import { homeworkOf } from '../homework/queries';
 import { notesOf } from '../notes/queries';
 import { branchOf, calendarParts, type Stretch } from './calendar';
 
@@ -26,6 +27,7 @@ export type DayArgs = Stretch & {
 const MOST_NOTES = 100;
 const MOST_NOTICES = 20;
 const MOST_FILES = 200;
+const MOST_DUE = 3;
 
 const authorOf = (column: string) =>
   sql<string>`(select "displayName" from "users" where "users"."id" = ${sql.ref(column)})`;
@@ -116,12 +118,38 @@ const sharedParts = (db: Db, args: DayArgs, nest: Nesting) => ({
   ),
 });
 
-const outlookParts = (db: Db, { childId, userId, today, ...args }: DayArgs, nest: Nesting) => ({
+const learningParts = (db: Db, args: DayArgs, nest: Nesting) => ({
+  grades: nest.all(
+    db
+      .selectFrom('grades')
+      .innerJoin('subjects', 'subjects.id', 'grades.subjectId')
+      .select(['grades.id', 'subjectId', 'name as subject', 'value', 'comment', 'at'])
+      .select(['grades.createdAt', 'editedAt', authorOf('authorId').as('author')])
+      .where('childId', '=', args.childId)
+      .where('date', '=', args.date),
+    { subject: 'jsonb' },
+  ),
+  homework: nest.all(
+    homeworkOf(db, args.childId)
+      .select(['assignedAt', 'editedAt', authorOf('authorId').as('author')])
+      .where('assignedAt', '>=', args.startsAt)
+      .where('assignedAt', '<', args.endsAt),
+  ),
+  homeworkDue: nest.all(
+    homeworkOf(db, args.childId)
+      .where('state', '=', 'assigned')
+      .where('homeworkStatuses.dueDate', '>=', args.today)
+      .orderBy('homeworkStatuses.dueDate')
+      .limit(sql.lit(MOST_DUE)),
+  ),
+});
+
+const outlookParts = (db: Db, args: DayArgs, nest: Nesting) => ({
   nextEvent: nest.one(
     db
       .selectFrom('events')
       .select(['id', 'title', 'startsAt', 'endsAt', 'place'])
-      .where(invitesChild(childId, today))
+      .where(invitesChild(args.childId, args.today))
       .where('endsAt', '>', args.now)
       .orderBy('startsAt')
       .limit(sql.lit(1)),
@@ -131,8 +159,8 @@ const outlookParts = (db: Db, { childId, userId, today, ...args }: DayArgs, nest
     db
       .selectFrom('closedDays')
       .select(['date', 'reason'])
-      .where('branchId', '=', branchOf(db, childId))
-      .where('date', '>', today)
+      .where('branchId', '=', branchOf(db, args.childId))
+      .where('date', '>', args.today)
       .where('date', '<=', args.closedUntil)
       .orderBy('date')
       .limit(sql.lit(1)),
@@ -142,7 +170,7 @@ const outlookParts = (db: Db, { childId, userId, today, ...args }: DayArgs, nest
     db
       .selectFrom('notifications')
       .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('userId', '=', userId)
+      .where('userId', '=', args.userId)
       .where('readAt', 'is', null),
   ),
 });
@@ -194,6 +222,7 @@ const commonParts = (db: Db, args: DayArgs, nest: Nesting) => ({
   ...calendarParts(db, args, nest),
   ...recordParts(db, args, nest),
   ...sharedParts(db, args, nest),
+  ...learningParts(db, args, nest),
   ...outlookParts(db, args, nest),
 });
 

@@ -79,7 +79,7 @@ export async function readDay(
     branchPhone: child.phone,
     nextEvent,
     nextClosedDay,
-    homeworkDue: [],
+    homeworkDue: parts.homeworkDue.sort((a, b) => (a.dueDate < b.dueDate ? -1 : 1)),
     unreadCount: parts.unread?.count ?? 0,
     unreadNote,
     unreadAnnouncement: unreadAnnouncement && {

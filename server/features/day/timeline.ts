@@ -80,6 +80,20 @@ function photoItems(files: DayParts['files']) {
   return items;
 }
 
+const learningItems = ({ grades, homework }: DayParts): TimelineItem[] => [
+  ...grades.map((grade) => ({
+    ...written(grade.author, grade.createdAt, grade.editedAt),
+    ...grade,
+    kind: 'grade' as const,
+  })),
+  ...homework.map((task) => ({
+    ...written(task.author, task.assignedAt, task.editedAt),
+    ...task,
+    kind: 'homework' as const,
+    at: task.assignedAt,
+  })),
+];
+
 /** Newest first. Within one minute the order of the day holds: an arrival, then what followed it. */
 export function timelineOf(parts: DayParts, instantOf: InstantOf): TimelineItem[] {
   const visits = parts.visits.sort((a, b) => a.position - b.position);
@@ -88,6 +102,7 @@ export function timelineOf(parts: DayParts, instantOf: InstantOf): TimelineItem[
     ...parts.care.map((entry) => careItem(entry, parts.usual)),
     ...runningNapItems(parts, instantOf),
     ...photoItems(parts.files),
+    ...learningItems(parts),
     ...parts.notes.map(noteItemOf),
   ]
     .reverse()

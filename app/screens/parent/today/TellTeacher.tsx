@@ -8,16 +8,14 @@ import { toast } from '../../../components/overlays';
 import { useNotesWords } from '../../../i18n/words/notes';
 import { useTodayWords } from '../../../i18n/words/today';
 import type { LinkedChild } from '../../../stores/chosenChild';
-import { preloadWhenIdle, useLoaded } from '../../common/deferred';
+import { useLoaded } from '../../common/deferred';
 import { NOTE_ICONS } from '../../common/notes/noteText';
 import type { NoticeSheetProps } from './NoticeSheet';
 
 const loadNoticeSheet = () => import('./NoticeSheet');
 
-function LoadedNoticeSheet(props: NoticeSheetProps) {
-  const { value: NoticeSheet } = useLoaded(loadNoticeSheet);
-  return NoticeSheet ? <NoticeSheet {...props} /> : null;
-}
+/** The forms are fetched once the day is on screen, and so are there when the connection is not. */
+const FETCH_FORMS_AFTER_MS = 600;
 
 type Props = { child: LinkedChild; date: NoticeSheetProps['date']; phone?: string };
 
@@ -27,7 +25,16 @@ export default function TellTeacher({ child, date, phone }: Props) {
   const words = useTodayWords();
   const navigation = useNavigation();
   const [notice, setNotice] = useState<NoticeSheetProps['kind']>();
-  useEffect(() => preloadWhenIdle([loadNoticeSheet]), []);
+  const [settled, setSettled] = useState(false);
+  const { value: NoticeSheet, retry } = useLoaded(settled || notice ? loadNoticeSheet : undefined);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), FETCH_FORMS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const handleNotice = (kind: NoticeSheetProps['kind']) => {
+    if (!NoticeSheet) retry();
+    setNotice(kind);
+  };
 
   const renderButton = (kind: NoteKind, label: string, onPress: () => void) => (
     <Button
@@ -42,8 +49,8 @@ export default function TellTeacher({ child, date, phone }: Props) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {renderButton('text', t('note'), () => navigation.navigate('Notes', { childId: child.id }))}
-      {renderButton('pickup', t('pickup'), () => setNotice('pickup'))}
-      {renderButton('away', t('away'), () => setNotice('away'))}
+      {renderButton('pickup', t('pickup'), () => handleNotice('pickup'))}
+      {renderButton('away', t('away'), () => handleNotice('away'))}
       {phone ? (
         <IconButton
           icon="phone"
@@ -53,13 +60,8 @@ export default function TellTeacher({ child, date, phone }: Props) {
           }
         />
       ) : null}
-      {notice && (
-        <LoadedNoticeSheet
-          kind={notice}
-          child={child}
-          date={date}
-          onClose={() => setNotice(undefined)}
-        />
+      {notice && NoticeSheet && (
+        <NoticeSheet kind={notice} child={child} date={date} onClose={() => setNotice(undefined)} />
       )}
     </View>
   );
