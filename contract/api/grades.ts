@@ -35,7 +35,7 @@ const gradeSheet = z.object({
       id: z.string(),
       firstName: z.string(),
       lastName: z.string(),
-      value: z.number().nullable(),
+      value: z.literal(GRADE_VALUES).nullable(),
       comment: z.string().nullable(),
     }),
   ),

@@ -1,4 +1,5 @@
 export const GRADE_VALUES = [1, 2, 3, 4, 5] as const;
+export type GradeValue = (typeof GRADE_VALUES)[number];
 export const GRADE_COMMENT_LIMIT = 500;
 const CHART_POINTS = { least: 2, most: 12 };
 

@@ -1,3 +1,4 @@
+import type { GradeValue } from '@kp/contract/rules/grades';
 import type { Translated } from '@kp/contract/rules/language';
 import type { CalendarDate } from '@kp/contract/rules/time';
 
@@ -15,7 +16,7 @@ export interface GradesTables {
     childId: string;
     subjectId: string;
     date: CalendarDate;
-    value: number;
+    value: GradeValue;
     comment: string | null;
     /** Its place on the timeline of `date`. */
     at: string;
