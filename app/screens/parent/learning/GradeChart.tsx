@@ -4,13 +4,13 @@ import { GRADE_VALUES } from '@kp/contract/rules/grades';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { COLOURS, HUES } from '../../../config/tokens';
+import { HUES, NEUTRALS } from '../../../config/tokens';
 import { useLearningWords } from '../../../i18n/words/learning';
 
 const AXIS_WIDTH = 24;
 const EDGE = 22;
 const LABEL_WIDTH = 44;
-const axisText = { color: COLOURS.muted, fontSize: 12, fontFamily: FONT };
+const axisText = { color: NEUTRALS.muted, fontSize: 12 };
 
 export default function GradeChart({ points }: { points: Grade[] }) {
   const t = useLearningWords();
@@ -43,8 +43,8 @@ export default function GradeChart({ points }: { points: Grade[] }) {
           yAxisLabelTexts={['', ...GRADE_VALUES].map((value) => `${value} `)}
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisThickness={0}
-          xAxisColor={COLOURS.line}
-          rulesColor={COLOURS.line}
+          xAxisColor={NEUTRALS.line}
+          rulesColor={NEUTRALS.line}
           yAxisTextStyle={axisText}
           xAxisLabelTextStyle={{ ...axisText, width: LABEL_WIDTH, alignSelf: 'center' }}
           color={HUES.violet.from}
