@@ -4,13 +4,14 @@ import { GRADE_VALUES } from '@kp/contract/rules/grades';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { FONTS } from '../../../config/fonts';
 import { HUES, NEUTRALS } from '../../../config/tokens';
 import { useLearningWords } from '../../../i18n/words/learning';
 
 const AXIS_WIDTH = 24;
 const EDGE = 22;
 const LABEL_WIDTH = 44;
-const axisText = { color: NEUTRALS.muted, fontSize: 12 };
+const axisText = { ...FONTS.regular, color: NEUTRALS.muted, fontSize: 12 };
 
 export default function GradeChart({ points }: { points: Grade[] }) {
   const t = useLearningWords();
