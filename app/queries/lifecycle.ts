@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useClock } from '../i18n/clock';
 import { syncProfile, untilNextContact } from '../services/account';
 import { onBackOnline, useConnection, watchConnection } from '../services/connection';
+import { wipeFolders } from '../services/files/folders';
 import { showLanguage, useProfile } from '../services/profile';
 import {
   onSessionOpen,
@@ -60,6 +61,7 @@ export async function startData() {
     storeQueries(),
     onBackOnline(revokeEnded),
     onSessionOpen(restorePersonalQueries),
+    onSignOut(wipeFolders),
     onSignOut(() => {
       queryClient.removeQueries(personal);
       return forgetPictures();

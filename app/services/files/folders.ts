@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { onSignOut } from '../session';
 import type { PickedFile } from './picked';
 
 const downloads = () => new Directory(Paths.cache, 'downloads');
@@ -32,4 +31,6 @@ export function releaseHeld(picked: PickedFile) {
   if (held.exists) held.delete();
 }
 
-onSignOut(() => [downloads(), outgoing()].forEach((folder) => folder.exists && folder.delete()));
+export async function wipeFolders() {
+  for (const folder of [downloads(), outgoing()]) if (folder.exists) folder.delete();
+}
