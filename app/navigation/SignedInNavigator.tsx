@@ -1,11 +1,10 @@
 import type { Role } from '@kp/contract/api/values';
-import { useEffect, useMemo } from 'react';
-import { startLiveData } from '../queries/lifecycle';
-import { DeferredPart, preloadWhenIdle } from '../screens/common/deferred';
+import { useMemo } from 'react';
 import { ExtensionsContext } from '../screens/common/extensions';
 import { useMe } from '../stores/session';
 import { loadersOf, screensFor, type Area } from './area';
 import { AREAS } from './areas';
+import Background from './Background';
 import { stateOf } from './links';
 import Navigator from './Navigator';
 
@@ -28,16 +27,12 @@ function planFor(role: Role) {
 export default function SignedInNavigator() {
   const { role } = useMe();
   const { screens, background, extensions } = useMemo(() => planFor(role), [role]);
-
-  useEffect(() => startLiveData(), []);
-  useEffect(() => preloadWhenIdle(loadersOf(screens)), [screens]);
+  const loaders = useMemo(() => loadersOf(screens), [screens]);
 
   return (
     <ExtensionsContext value={extensions}>
       <Navigator audience={role} screens={screens} resolve={stateOf}>
-        {background.map(({ load }, index) => (
-          <DeferredPart key={index} load={load} />
-        ))}
+        <Background parts={background} screens={loaders} />
       </Navigator>
     </ExtensionsContext>
   );

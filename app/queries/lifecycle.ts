@@ -83,8 +83,8 @@ export async function startData() {
 }
 
 /** Keeps a signed-in user's data current until the returned function is called. */
-export function startLiveData(transport?: SocketTransport) {
-  let firstReadAt: number | null = Date.now();
+export function startLiveData(transport?: SocketTransport, openedAt = Date.now()) {
+  let firstReadAt: number | null = openedAt;
   const stops = [
     onFrame('ready', ({ quietMs = 0 }) => {
       // At launch every query has just been read. If nothing was published since, that is enough.

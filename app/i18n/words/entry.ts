@@ -20,7 +20,7 @@ export const useEntryWords = defineWords('entry', {
     forgotTitle: 'Contact the administration',
     forgotText: 'Only the kindergarten’s administration can issue a new password.',
     seeContacts: 'See contacts',
-    demoTitle: 'This is a demo',
+    demoTitle: 'Demo password: {{password}}',
     demoText:
       'Tap a name to fill in the form. To be two people at once, open {{path}} in a second tab.',
   },
@@ -43,7 +43,7 @@ export const useEntryWords = defineWords('entry', {
     forgotTitle: 'Müdiriyyətlə əlaqə saxlayın',
     forgotText: 'Yeni şifrəni yalnız bağçanın müdiriyyəti verə bilər.',
     seeContacts: 'Əlaqə məlumatları',
-    demoTitle: 'Bu, demo versiyadır',
+    demoTitle: 'Demo şifrəsi: {{password}}',
     demoText:
       'Formanı doldurmaq üçün ada toxunun. Eyni anda iki nəfər kimi daxil olmaq üçün ikinci vərəqdə {{path}} ünvanını açın.',
   },
@@ -58,7 +58,7 @@ export const useEntryWords = defineWords('entry', {
     browse: 'Смотреть как гость',
     signInText: 'Используйте данные, которые выдал детский сад.',
     login: 'Логин',
-    loginPlaceholder: 'Телефон или имя пользователя',
+    loginPlaceholder: 'Телефон или логин',
     password: 'Пароль',
     loginMissing: 'Введите телефон или имя пользователя.',
     passwordMissing: 'Введите пароль.',
@@ -66,7 +66,7 @@ export const useEntryWords = defineWords('entry', {
     forgotTitle: 'Обратитесь в администрацию',
     forgotText: 'Новый пароль может выдать только администрация детского сада.',
     seeContacts: 'Открыть контакты',
-    demoTitle: 'Это демоверсия',
+    demoTitle: 'Демопароль: {{password}}',
     demoText:
       'Нажмите на имя, чтобы заполнить форму. Чтобы войти сразу за двоих, откройте {{path}} во второй вкладке.',
   },
