@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readLogin } from '../rules/accounts';
+import { LIMITS } from '../rules/peopleLimits';
 import { defineRoutes } from './route';
 import {
   calendarDate,
@@ -27,9 +28,6 @@ const ids = z
   .array(id)
   .max(100)
   .transform((all) => [...new Set(all)]);
-
-/** The longest texts, in a form and in an imported file alike. */
-export const LIMITS = { name: 60, displayName: 120, relation: 40, allergies: 300 };
 
 const login = text(100).transform((typed, context) => {
   const result = readLogin(typed);

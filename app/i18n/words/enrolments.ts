@@ -34,7 +34,7 @@ export const useEnrolmentWords = defineWords('enrolments', {
   az: {
     enrolments: 'Qeydiyyatlar',
     none: 'Hələ qeydiyyat yoxdur',
-    noneText: 'Rəhbərlik uşağınızı qeydiyyata aldıqdan sonra qruplar və kurslar burada görünəcək.',
+    noneText: 'Müdiriyyət uşağınızı qeydiyyata aldıqdan sonra qruplar və kurslar burada görünəcək.',
     group: 'Qrup',
     course: 'Kurs',
     active: 'Aktiv',

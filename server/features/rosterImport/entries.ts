@@ -4,6 +4,7 @@ import { isPlausibleBirthDate } from '@kp/contract/rules/enrolments';
 import type { Language, TemplateValues } from '@kp/contract/rules/language';
 import { readTypedPhone } from '@kp/contract/rules/login';
 import { readTypedMoney, type Money } from '@kp/contract/rules/money';
+import { LIMITS } from '@kp/contract/rules/peopleLimits';
 import { readRelation } from '@kp/contract/rules/relations';
 import {
   ROSTER_MAX_ROWS,
@@ -11,7 +12,6 @@ import {
   type RosterColumn,
 } from '@kp/contract/rules/rosterColumns';
 import type { CalendarDate } from '@kp/contract/rules/time';
-import { LIMITS } from '@kp/contract/api/people';
 import { Problem } from '../../platform/errors';
 import type { Findings } from './findings';
 import { columnTitled, findHeader, REQUIRED_COLUMNS, type Header, type SheetRow } from './header';

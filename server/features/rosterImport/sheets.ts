@@ -36,7 +36,7 @@ function parseCsv(text: string, delimiter: string, to?: number) {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      ltrim: true,
+      trim: true,
       on_record: (cells: string[]) => (keep(rows, ++row, cells), []),
     });
   } catch (error) {

@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { Problem } from '../../platform/errors';
 import { readRoster } from './entries';
 import { readSheets } from './sheets';
@@ -18,4 +18,4 @@ async function perform({ bytes, ...reading }: Task): Promise<Outcome<unknown>> {
   }
 }
 
-parentPort?.postMessage(await perform(workerData));
+parentPort?.on('message', async (task: Task) => parentPort?.postMessage(await perform(task)));

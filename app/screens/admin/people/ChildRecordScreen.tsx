@@ -51,6 +51,12 @@ function ChildDetails({ child }: { child: ChildRecord }) {
       <RowGroup>
         <ChildPhotoRow child={child} />
         <Row
+          title={t('day')}
+          icon="white-balance-sunny"
+          hue="amber"
+          onPress={() => navigation.navigate('ChildDay', { childId: child.id })}
+        />
+        <Row
           title={t('payments')}
           icon="wallet"
           hue="green"
