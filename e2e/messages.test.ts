@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { photo } from '../server/testing/files';
 import { expect, expectAccessible, readyForOffline, shown, test, TODAY } from './support/fixtures';
 
 /** Headless Chromium shows no notifications, so this stands in for the browser's and keeps them. */
@@ -74,8 +74,11 @@ test('10: with permission denied, an announcement reaches the Inbox and Settings
 
   await button(admin, 'New announcement').click();
   await admin.getByRole('radio', { name: 'Child' }).click();
-  await admin.getByRole('textbox', { name: /^Title/ }).fill('Photo day');
-  await admin.getByRole('textbox', { name: /^Text/ }).fill('Wear something bright.');
+  await admin
+    .getByRole('textbox', { name: /^Title/ })
+    .first()
+    .fill('Photo day');
+  await admin.getByRole('textbox', { name: /^Text/ }).first().fill('Wear something bright.');
   await button(admin, 'Post').click();
   await expect(shown(admin, 'Choose who the announcement is for.')).toBeVisible();
   await button(admin, /^Child/).click();
@@ -120,16 +123,14 @@ test('a parent and a teacher talk: typing, receipts, a photo, and both ways acro
   await say(parent, 'Good morning');
   await expect(shown(parent, /^Sent$/)).toBeVisible();
   await button(teacher, new RegExp(`Good morning.*${family.firstName}.*New: 1`)).click();
-  await expect(shown(parent, /^(Read|Seen)$/)).toBeVisible();
+  await expect(shown(parent, /^Read$/)).toBeVisible();
   await box(teacher).fill('Hel');
   await expect(shown(parent, 'Sevda Həsənova is typing…')).toBeVisible();
 
   const chooser = teacher.waitForEvent('filechooser');
   await button(teacher, 'Send a photo').click();
   await button(teacher, 'Choose from the gallery').click();
-  const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const buffer = await photo({ width: 64, height: 48, format: 'png' });
   await (await chooser).setFiles({ name: 'drawing.png', mimeType: 'image/png', buffer });
   await expect(button(parent, 'Open photo').locator('img')).toHaveJSProperty('naturalWidth', 64);
   await expectAccessible(parent);

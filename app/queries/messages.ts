@@ -4,7 +4,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { request } from '../services/api';
 import { onFrame } from '../services/socket';
 import { currentUser } from '../stores/session';
-import { conversationQuery, refreshConversations } from './chat';
+import { refreshConversations } from './chat';
 import { invalidate, queryClient } from './routes';
 
 const ROUTE = 'GET /conversations/:id/messages';
@@ -64,13 +64,10 @@ export function acceptMessage(message: Message) {
 export function watchMessages() {
   const stops = [
     onFrame('message.new', acceptMessage),
-    onFrame('read', ({ conversationId, side, seq }) => {
+    onFrame('read', ({ conversationId: id, side }) => {
       const user = currentUser();
-      if (user && side === sideOf(user.role)) return refreshConversations();
-      queryClient.setQueryData(
-        conversationQuery(conversationId).queryKey,
-        (known) => known && { ...known, seenSeq: Math.max(known.seenSeq, seq) },
-      );
+      if (user && side === sideOf(user.role)) refreshConversations();
+      else void invalidate('GET /conversations/:id', { params: { id } });
     }),
   ];
   return () => stops.forEach((stop) => stop());

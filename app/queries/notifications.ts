@@ -24,7 +24,7 @@ export function watchInbox() {
       refreshInbox();
       if (kind === 'announcement') void invalidate('GET /announcements');
     }),
-    onFrame('inbox.changed', refreshInbox),
+    onFrame('inbox.changed', () => [refreshInbox(), invalidate('GET /announcements')]),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -21,6 +21,8 @@ import { useOtherSideTypes, useReading } from './chat/presence';
 import { useOtherSide } from './chat/useOtherSide';
 import { useBack, type ScreenProps } from './routing';
 
+const KEEPS_THE_LINE = '\u00a0';
+
 type Line = Message | Unsent;
 const instantOf = (line: Line) => ('seq' in line ? line.createdAt : line.writtenAt);
 
@@ -62,7 +64,7 @@ function Thread({ id }: { id: string }) {
     ) : (
       <>
         <Text variant="caption" aria-live="polite" numberOfLines={1}>
-          {typing && other ? t('typing', { name: other.name }) : ' '}
+          {typing && other ? t('typing', { name: other.name }) : KEEPS_THE_LINE}
         </Text>
         <MessageComposer conversationId={id} />
       </>

@@ -14,6 +14,7 @@ import { useInboxWords } from '../../i18n/words/inbox';
 import { INBOX_TITLE } from '../../i18n/words/inboxTitle';
 import { useUnreadCount } from '../../queries/inbox';
 import { markRead, useInbox } from '../../queries/notifications';
+import { useMe } from '../../stores/session';
 import { KIND_LOOKS } from './inbox/kinds';
 import { useOpenItem } from './inbox/useOpenItem';
 import { useBack } from './routing';
@@ -25,6 +26,13 @@ export default function InboxScreen() {
   const inbox = useInbox();
   const unread = useUnreadCount();
   const openItem = useOpenItem();
+  const { children } = useMe();
+
+  /** With several children, an item whose title does not name its child says so beside it. */
+  const childPill = ({ childId, title }: InboxItem) => {
+    const name = children.length > 1 && children.find(({ id }) => id === childId)?.firstName;
+    return name && !format.text(title).includes(name) ? <Pill label={name} /> : null;
+  };
 
   const handleMarkAll = () =>
     markRead({ upTo: inbox.data?.[0]?.createdAt }).catch((error: Error) =>
@@ -41,6 +49,7 @@ export default function InboxScreen() {
       onPress={() => openItem(item)}
     >
       {!item.readAt && <Pill label={t('isNew')} hue="amber" />}
+      {childPill(item)}
       <Text variant="small" tone="muted" className="self-center">
         {format.moment(item.createdAt)}
       </Text>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { inboxOf, startChat } from '../../testing/chat';
+import { filesOnDisk, pdf, photo, upload } from '../../testing/files';
 import { startServer } from '../../testing/server';
 
 const textsOf = ({ body }) => body.items.map(({ text }) => text);
@@ -177,4 +178,24 @@ test('a malformed or oversized frame harms no other connection', async () => {
     text: 'Still here',
   });
   expect((await teacher.waitFor('message.new')).text).toBe('Still here');
+});
+
+test('a picture is stored once and opens only for the members', async () => {
+  const server = await startServer();
+  const { as, ids, db, context } = server;
+  const path = `${(await startChat(server)).path}/images`;
+  const [form, bytes] = [{ clientId: randomUUID() }, await photo()];
+  const { body: sent } = await upload(as.parent, path, form, bytes);
+  const stored = await filesOnDisk(context);
+  expect((await upload(as.parent, path, form, bytes)).body).toEqual(sent);
+  expect(
+    (await upload(as.parent, path, { clientId: randomUUID() }, pdf())).body.fields,
+  ).toHaveProperty('file');
+  expect(await filesOnDisk(context)).toEqual(stored);
+
+  const statusFor = async (name) => (await as[name].get(`/files/${sent.imageId}`)).status;
+  const callers = ['parent', 'teacher', 'coParent', 'coTeacher', 'admin', 'guest'];
+  expect(await Promise.all(callers.map(statusFor))).toEqual([200, 200, 404, 404, 404, 401]);
+  await db.deleteFrom('parentLinks').where('parentId', '=', ids.parent).execute();
+  expect(await statusFor('parent')).toBe(404);
 });

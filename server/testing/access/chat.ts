@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AROUND_CHILD, ADMINS_OF_BRANCH, SIGNED_IN } from '../accessTable';
 import { startChat } from '../chat';
+import { multipart, photo } from '../files';
 
 const inChat = (tail, body?, office = false) => ({
   allowed: ['parent', ...(office ? ADMINS_OF_BRANCH : ['teacher'])],
@@ -26,5 +27,12 @@ export default {
     clientId: randomUUID(),
     text: 'Salam',
   })),
+  'POST /conversations/:id/images': {
+    allowed: ['parent', 'teacher'],
+    request: async (server) => ({
+      path: `${(await startChat(server)).path}/images`,
+      ...(await multipart({ clientId: randomUUID() }, await photo())),
+    }),
+  },
   'POST /conversations/:id/read': inChat('/read', () => ({ seq: 1 }), true),
 };

@@ -39,6 +39,7 @@ export default function AnnouncementForm({ scope, targetId, children }: Props) {
   return (
     <FormPage form={form} title={t('add')} submitLabel={t('post')} onSubmit={handlePost}>
       {children(form)}
+      <Text variant="caption">{t('languages')}</Text>
       <FormTranslated
         form={form}
         name="title"
@@ -52,7 +53,6 @@ export default function AnnouncementForm({ scope, targetId, children }: Props) {
         limit={ANNOUNCEMENT_LIMITS.body}
         multiline
       />
-      <Text variant="caption">{t('languages')}</Text>
     </FormPage>
   );
 }

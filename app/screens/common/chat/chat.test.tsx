@@ -67,7 +67,7 @@ async function say(text) {
 }
 
 test('a message goes by socket, shows once, and gets its receipt', async () => {
-  const { socket, sent } = await openChat();
+  const { api, socket, sent } = await openChat();
   expect(sent('read')).toEqual([{ type: 'read', conversationId: 'chat-1', seq: 1 }]);
   await say(' Sabahınız xeyir ');
   expect(sent('typing')).toHaveLength(1);
@@ -76,8 +76,9 @@ test('a message goes by socket, shows once, and gets its receipt', async () => {
   await screen.findByText('Sent');
   expect(screen.getAllByText('Sabahınız xeyir')).toHaveLength(1);
 
+  api.replies['GET /conversations/:id'] = { ...CONVERSATION, seenSeq: 2 };
   act(() => socket.emit({ type: 'read', conversationId: 'chat-1', side: 'staff', seq: 2 }));
-  await waitFor(() => expect(screen.queryByText('Sent')).toBeNull());
+  await screen.findByText('Read');
   act(() =>
     socket.emit({ type: 'typing', conversationId: 'chat-1', userId: 'teacher-1', side: 'staff' }),
   );
