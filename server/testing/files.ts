@@ -8,7 +8,7 @@ export { PLACE, video } from './media/video';
 export const photo = ({
   width = 80,
   height = 60,
-  format = 'jpeg',
+  format = 'jpeg' as 'jpeg' | 'png' | 'webp',
   orientation = 1,
   background = 'orange',
 } = {}) =>
@@ -26,29 +26,33 @@ export const pdf = () =>
       'trailer<</Root 1 0 R>>\n%%EOF\n',
   );
 
-export function formOf(fields, bytes, name = 'IMG_0001.jpg') {
+export function formOf(fields: object, bytes: Buffer | null, name = 'IMG_0001.jpg') {
   const form = new FormData();
   for (const [field, value] of Object.entries(fields)) {
     form.append(field, typeof value === 'string' ? value : JSON.stringify(value));
   }
-  if (bytes) form.append('file', new Blob([bytes]), name);
+  if (bytes) form.append('file', new Blob([new Uint8Array(bytes)]), name);
   return form;
 }
 
 /** `{ body, headers }` of a multipart request, as a row of the access table returns them. */
-export async function multipart(fields, bytes, name?) {
-  const encoded = new Response(formOf(fields, bytes, name));
+export async function multipart(...form: Parameters<typeof formOf>) {
+  const encoded = new Response(formOf(...form));
   const headers = { 'content-type': encoded.headers.get('content-type') };
   return { body: Buffer.from(await encoded.arrayBuffer()), headers };
 }
 
-export async function upload(client, path, fields, bytes, name?) {
-  const { body, headers } = await multipart(fields, bytes, name);
+export async function upload<Reply>(
+  client: { post(path: string, body: Buffer, headers: object): Reply },
+  path: string,
+  ...form: Parameters<typeof formOf>
+) {
+  const { body, headers } = await multipart(...form);
   return client.post(path, body, headers);
 }
 
 /** Every file under the server's media folder. */
-export async function filesOnDisk({ settings }) {
+export async function filesOnDisk({ settings }: { settings: { mediaDir: string } }) {
   const entries = await readdir(settings.mediaDir, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }

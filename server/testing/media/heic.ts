@@ -2,8 +2,8 @@ import { fixed, golomb, sized, uint, unit } from './bits';
 
 const SIDE = 32;
 const PROFILE = [fixed(8, 1), fixed(32, 0x60000000), '1001', fixed(44, 0), fixed(8, 30)];
-const header = (type) => fixed(16, (type << 9) | 1);
-const golombs = (...values) => values.map(golomb).join('');
+const header = (type: number) => fixed(16, (type << 9) | 1);
+const golombs = (...values: number[]) => values.map(golomb).join('');
 
 const PARAMETERS = {
   32: unit(header(32), fixed(16, 0x0c01), fixed(16, 0xffff), ...PROFILE, '1111', '000000100'),
@@ -25,7 +25,7 @@ const SLICE = Buffer.concat([
   Buffer.of(0xfe, 0x80),
 ]);
 
-function box(name, ...parts) {
+function box(name: string, ...parts: (string | number[] | Buffer)[]) {
   const content = Buffer.concat([name, ...parts].map((part) => Buffer.from(part)));
   return Buffer.concat([uint(4, content.length + 4), content]);
 }
@@ -40,7 +40,7 @@ export function heic({ turns = 0 } = {}) {
   );
   const size = box('ispe', version, uint(4, SIDE), uint(4, SIDE));
   const data = sized(4, SLICE);
-  const start = (dataAt) =>
+  const start = (dataAt: number) =>
     Buffer.concat([
       box('ftyp', 'heic', version, 'mif1heic'),
       box(

@@ -5,6 +5,7 @@ import {
   MovOutputFormat,
   Mp4OutputFormat,
   Output,
+  type Rotation,
 } from 'mediabunny';
 import { bytesOf, fixed, golomb, sized, unit } from './bits';
 
@@ -20,7 +21,7 @@ const SEQUENCE = unit(
 const PICTURE = unit(fixed(8, 0x68), '11', '00', '111', '000', '111', '000');
 
 /** One H.264 key frame of uncompressed blocks, and then filler up to the wanted size. */
-function frame(number, filler) {
+function frame(number: number, filler: number) {
   const header = [fixed(8, 0x65), ...[0, 7, 0].map(golomb), '0000', golomb(number % 2), '00', '1'];
   const blocks = Array.from({ length: COLUMNS * ROWS }, (_, block) => [
     bytesOf(...(block === 0 ? header : []), RAW_BLOCK),
@@ -33,8 +34,13 @@ function frame(number, filler) {
 }
 
 /** A playable 64×48 film of five frames a second, tagged with a place as a phone would. */
-export async function video({ seconds = 2, mov = false, rotation = 0, bytes = 0 } = {}) {
-  const options = { fastStart: 'in-memory', metadataFormat: 'udta' };
+export async function video({
+  seconds = 2,
+  mov = false,
+  rotation = 0 as Rotation,
+  bytes = 0,
+} = {}) {
+  const options = { fastStart: 'in-memory', metadataFormat: 'udta' } as const;
   const format = mov ? new MovOutputFormat(options) : new Mp4OutputFormat(options);
   const output = new Output({ format, target: new BufferTarget() });
   const source = new EncodedVideoPacketSource('avc');
@@ -55,5 +61,5 @@ export async function video({ seconds = 2, mov = false, rotation = 0, bytes = 0 
     await source.add(new EncodedPacket(data, 'key', number / 5, 1 / 5), { decoderConfig });
   }
   await output.finalize();
-  return Buffer.from(output.target.buffer);
+  return Buffer.from(output.target.buffer ?? new ArrayBuffer(0));
 }
