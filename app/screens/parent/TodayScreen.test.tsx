@@ -51,7 +51,7 @@ test('it gives the state, a summary and the timeline, and shares them without th
     /^Aylin Əliyeva · Wednesday, 12 March\n[^]*08:40 {2}Arrived\n12:15 {2}Lunch/,
   );
   expect(message).not.toContain('Private');
-  press('Call the branch');
+  press('Call');
   expect(call).toHaveBeenCalledWith('tel:+994125550100');
 });
 

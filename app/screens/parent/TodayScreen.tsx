@@ -57,6 +57,8 @@ function ChildDay({ child, date, onDate }: Props) {
       <Swipe onStep={(step) => onDate(neighbourOf(date, step, today, week))}>
         <ScrollView
           tabIndex={0}
+          // Or a browser takes a swipe to mean "go back".
+          className="web:touch-pan-y web:touch-pinch-zoom"
           refreshControl={usePullToRefresh(refetchVisible)}
           maintainVisibleContentPosition={HOLD_POSITION}
           keyboardShouldPersistTaps="handled"
@@ -126,7 +128,6 @@ export default function TodayScreen({ route }: ScreenProps<'Today'>) {
     <Page scroll={!child}>
       {child ? (
         <ChildDay
-          key={child.id}
           child={child}
           date={isCalendarDate(asked) ? asked : today}
           onDate={(date) => setParams({ date: date === today ? undefined : date })}

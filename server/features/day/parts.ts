@@ -1,4 +1,5 @@
 // The queries behind one day. They run as a single statement, and each reads a short index range.
+// Constants are literals: a bound value that meets a partial index makes SQLite plan every run anew.
 import type { CalendarDate, Month } from '@kp/contract/rules/time';
 import { sql } from 'kysely';
 import { invitesChild } from '../../access/events';
@@ -137,7 +138,7 @@ const learningParts = (db: Db, args: DayArgs, nest: Nesting) => ({
   ),
   homeworkDue: nest.all(
     homeworkOf(db, args.childId)
-      .where('state', '=', 'assigned')
+      .where('state', '=', sql.lit('assigned'))
       .where('homeworkStatuses.dueDate', '>=', args.today)
       .orderBy('homeworkStatuses.dueDate')
       .limit(sql.lit(MOST_DUE)),
@@ -181,7 +182,7 @@ const familyParts = (db: Db, { childId, userId, lateMonth }: DayArgs, nest: Nest
       .selectFrom('notes')
       .select(['id', 'text', authorOf('authorId').as('authorName')])
       .where('childId', '=', childId)
-      .where('fromParent', '=', false)
+      .where('fromParent', '=', sql.lit(false))
       .where('createdAt', '>', ({ fn, selectFrom }) =>
         fn.coalesce(
           selectFrom('noteReads')
@@ -200,7 +201,7 @@ const familyParts = (db: Db, { childId, userId, lateMonth }: DayArgs, nest: Nest
       .select(['targetRef', 'title'])
       .where('userId', '=', userId)
       .where('readAt', 'is', null)
-      .where('kind', '=', 'announcement')
+      .where('kind', '=', sql.lit('announcement'))
       // Sorting the few unread rows beats walking the whole Inbox in order.
       .orderBy(sql`"createdAt" || "id"`, 'desc')
       .limit(sql.lit(1)),

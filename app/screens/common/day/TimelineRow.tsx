@@ -73,7 +73,9 @@ export default function TimelineRow({ item, day, joined, isNew, onPress, childre
         </View>
       )}
       {children ? (
-        <View style={{ marginLeft: timeWidth + ICON_SIZE + 2 * GAP }}>{children}</View>
+        <View className="mt-1" style={{ marginLeft: timeWidth + ICON_SIZE + 2 * GAP }}>
+          {children}
+        </View>
       ) : null}
     </View>
   );

@@ -60,6 +60,11 @@ export function describeDay(day: Day, today: CalendarDate, format: Format) {
   const state = dayStateOf(day, today);
   const { meals, eatenHalves, sleepMinutes, mood, toilets, entries } = dayTotalsOf(day.timeline);
   const duration = sleepMinutes > 0 && format.duration(sleepMinutes);
+  const [hours, minutes] = [Math.floor(sleepMinutes / 60), sleepMinutes % 60];
+  const shortSleep =
+    hours > 0 &&
+    minutes > 0 &&
+    t('hoursAndMinutes', { hours, minutes: `${minutes}`.padStart(2, '0') });
   const sentences = [
     leadSentence(day, state, format),
     meals > 0 && t(appetiteOf(eatenHalves, meals)),
@@ -73,7 +78,7 @@ export function describeDay(day: Day, today: CalendarDate, format: Format) {
       label: t('meals'),
       value: meals ? t('eatenOf', { eaten: formatHalves(eatenHalves), offered: meals }) : '',
     },
-    { icon: CARE_ICONS.sleep, label: t('sleep'), value: duration || '' },
+    { icon: CARE_ICONS.sleep, label: t('sleep'), value: shortSleep || duration || '' },
     {
       icon: MOOD_ICONS[mood ?? 'calm'],
       label: t('mood'),

@@ -1,4 +1,5 @@
 import type { Day } from '@kp/contract/api/day';
+import { daysBetween } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
@@ -9,10 +10,12 @@ import { useTodayWords } from '../../../i18n/words/today';
 import { dotted } from '../../common/day/itemText';
 
 const MEAL_ICONS = { breakfast: 'coffee', lunch: 'bowl-mix', snack: 'food-apple' } as const;
+const DUE_SOON = ['homeworkDueToday', 'homeworkDueTomorrow'] as const;
 
 function ComingUp({ day: { homeworkDue, nextEvent, nextClosedDay } }: { day: Day }) {
   const t = useTodayWords();
   const format = useFormat();
+  const today = useToday();
   const navigation = useNavigation();
   if (homeworkDue.length === 0 && !nextEvent && !nextClosedDay) return null;
   return (
@@ -25,7 +28,9 @@ function ComingUp({ day: { homeworkDue, nextEvent, nextClosedDay } }: { day: Day
             icon="book-open-variant"
             hue="blue"
             title={title}
-            subtitle={t('homeworkDue', { day: format.relativeDay(dueDate) })}
+            subtitle={t(DUE_SOON[daysBetween(today, dueDate)] ?? 'homeworkDue', {
+              day: format.day(dueDate),
+            })}
             onPress={() => navigation.navigate('HomeworkDetail', { homeworkId: id })}
           />
         ))}

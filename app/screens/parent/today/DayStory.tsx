@@ -2,6 +2,7 @@ import type { Day, TimelineItem } from '@kp/contract/api/day';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Pill from '../../../components/Pill';
@@ -26,21 +27,14 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
 
   const actionOf = (item: TimelineItem) => {
     if (item.kind === 'note') return () => navigation.navigate('Notes', { childId: child.id });
-    if (item.kind === 'photo') return () => navigation.navigate('Album', { albumId: item.albumId });
+    if (item.kind === 'photo')
+      return () => navigation.navigate('Album', { albumId: item.albumId, childId: child.id });
     if (item.kind === 'grade')
       return () => navigation.navigate('SubjectGrades', { subjectId: item.subjectId });
     if (item.kind === 'homework')
       return () => navigation.navigate('HomeworkDetail', { homeworkId: item.id });
     return undefined;
   };
-
-  const lastRecorded =
-    isToday && lastRecordedDate
-      ? {
-          label: t('lastRecorded', { day: format.day(lastRecordedDate) }),
-          onPress: () => onChangeDate(lastRecordedDate),
-        }
-      : undefined;
 
   return (
     <>
@@ -49,7 +43,7 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
         right={
           <View className="-my-2 flex-row items-center">
             <View className="mr-1">
-              {isToday && live && <Pill hue="green" icon="access-point" label={t('live')} />}
+              {isToday && live && <Pill hue="green" label={t('live')} />}
             </View>
             <IconButton
               variant="ghost"
@@ -72,14 +66,16 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
         day={day}
         lookedAt={isToday ? lookedAt : undefined}
         actionOf={actionOf}
-        empty={
-          <EmptyState
-            icon="weather-sunny"
-            title={t(isToday ? 'emptyToday' : 'emptyDay')}
-            action={lastRecorded}
-          />
-        }
+        empty={<EmptyState icon="weather-sunny" title={t(isToday ? 'emptyToday' : 'emptyDay')} />}
       />
+      {isToday && lastRecordedDate && (
+        <Button
+          variant="secondary"
+          icon="history"
+          label={t('lastRecorded', { day: format.day(lastRecordedDate) })}
+          onPress={() => onChangeDate(lastRecordedDate)}
+        />
+      )}
     </>
   );
 }

@@ -25,8 +25,7 @@ export default function NeedsYou({ day }: { day: Day }) {
         <Banner
           hue="blue"
           icon="bullhorn"
-          title={format.text(unreadAnnouncement.title)}
-          text={t('announcement')}
+          text={t('announcement', { title: format.text(unreadAnnouncement.title) })}
           onPress={() =>
             navigation.navigate('Announcement', { announcementId: unreadAnnouncement.id })
           }
@@ -36,7 +35,7 @@ export default function NeedsYou({ day }: { day: Day }) {
         <Banner
           hue="red"
           icon="wallet"
-          title={t('unpaid', {
+          text={t('unpaid', {
             month: format.capitalise(format.month(overdue.month)),
             amount: format.money(overdue.remainder),
           })}

@@ -1,13 +1,12 @@
-import type { NoteKind } from '@kp/contract/api/notes';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking, View } from 'react-native';
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
+import Icon, { type IconName } from '../../../components/Icon';
 import { toast } from '../../../components/overlays';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import { useNotesWords } from '../../../i18n/words/notes';
 import { useTodayWords } from '../../../i18n/words/today';
-import type { LinkedChild } from '../../../stores/chosenChild';
 import { useLoaded } from '../../common/deferred';
 import { NOTE_ICONS } from '../../common/notes/noteText';
 import type { NoticeSheetProps } from './NoticeSheet';
@@ -17,52 +16,59 @@ const loadNoticeSheet = () => import('./NoticeSheet');
 /** The forms are fetched once the day is on screen, and so are there when the connection is not. */
 const FETCH_FORMS_AFTER_MS = 600;
 
-type Props = { child: LinkedChild; date: NoticeSheetProps['date']; phone?: string };
+type Notice = Omit<NoticeSheetProps, 'onClose'>;
 
-/** A note, a pick-up or away notice, or a call. All but the call work offline. */
-export default function TellTeacher({ child, date, phone }: Props) {
+function Way({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className="min-w-11 grow items-center gap-0.5 rounded-2xl bg-fill px-1.5 py-2"
+    >
+      <Icon name={icon} size={20} />
+      <Text variant="small" tone="ink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A device that cannot call shows the number. */
+const call = (phone: string) =>
+  Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast(phone));
+
+/** A note, a pick-up or away notice, or a call. */
+export default function TellTeacher({
+  child,
+  date,
+  phone,
+}: Omit<Notice, 'kind'> & { phone?: string }) {
   const t = useNotesWords();
-  const words = useTodayWords();
+  const callLabel = useTodayWords()('call');
   const navigation = useNavigation();
-  const [notice, setNotice] = useState<NoticeSheetProps['kind']>();
+  // An open form keeps its child, even if an alert switches the screen behind it.
+  const [notice, setNotice] = useState<Notice>();
   const [settled, setSettled] = useState(false);
   const { value: NoticeSheet, retry } = useLoaded(settled || notice ? loadNoticeSheet : undefined);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(true), FETCH_FORMS_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
-  const handleNotice = (kind: NoticeSheetProps['kind']) => {
+  const handleNotice = (kind: Notice['kind']) => {
     if (!NoticeSheet) retry();
-    setNotice(kind);
+    setNotice({ kind, child, date });
   };
-
-  const renderButton = (kind: NoteKind, label: string, onPress: () => void) => (
-    <Button
-      compact
-      variant="secondary"
-      icon={NOTE_ICONS[kind]}
-      label={label}
-      onPress={onPress}
-      className="grow"
-    />
-  );
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {renderButton('text', t('note'), () => navigation.navigate('Notes', { childId: child.id }))}
-      {renderButton('pickup', t('pickup'), () => handleNotice('pickup'))}
-      {renderButton('away', t('away'), () => handleNotice('away'))}
-      {phone ? (
-        <IconButton
-          icon="phone"
-          label={words('call')}
-          onPress={() =>
-            Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast(phone))
-          }
-        />
-      ) : null}
-      {notice && NoticeSheet && (
-        <NoticeSheet kind={notice} child={child} date={date} onClose={() => setNotice(undefined)} />
-      )}
+    <View className="flex-row flex-wrap gap-1">
+      <Way
+        icon={NOTE_ICONS.text}
+        label={t('note')}
+        onPress={() => navigation.navigate('Notes', { childId: child.id })}
+      />
+      <Way icon={NOTE_ICONS.pickup} label={t('pickup')} onPress={() => handleNotice('pickup')} />
+      <Way icon={NOTE_ICONS.away} label={t('away')} onPress={() => handleNotice('away')} />
+      {phone ? <Way icon="phone" label={callLabel} onPress={() => call(phone)} /> : null}
+      {notice && NoticeSheet && <NoticeSheet {...notice} onClose={() => setNotice(undefined)} />}
     </View>
   );
 }
