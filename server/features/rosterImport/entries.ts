@@ -132,6 +132,12 @@ function readEntry(
   return birthDate && findings.problems.length === problemsBefore ? { ...entry, birthDate } : null;
 }
 
+/** A sum under the table. The surname Cəmi comes with a date of birth. */
+const isTotal = ({ cells }: SheetRow, header: Header) =>
+  /^(total|cəmi|yekun|итого|всего)(?!\p{L})/iu.test(cells.find(Boolean) ?? '') &&
+  !cells[header.columns.indexOf('birthDate')] &&
+  !(cells[header.columns.indexOf('firstName')] && cells[header.columns.indexOf('lastName')]);
+
 function chooseSheet(sheets: SheetRow[][], language: Language) {
   const headed = sheets
     .map((rows) => {
@@ -142,7 +148,10 @@ function chooseSheet(sheets: SheetRow[][], language: Language) {
       return {
         header,
         missing,
-        body: rows.filter((line) => header && line.row > header.row && !isHeaderAgain(line)),
+        body: rows.filter(
+          (line) =>
+            header && line.row > header.row && !isHeaderAgain(line) && !isTotal(line, header),
+        ),
       };
     })
     .sort((a, b) => a.missing.length - b.missing.length || b.body.length - a.body.length);

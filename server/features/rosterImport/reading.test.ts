@@ -37,7 +37,7 @@ test.each(
   Object.entries({
     plain: rosterCsv(ROW),
     'as Excel saves it': `\ufeffsep=;\r\n${HEADER.replaceAll(',', ';')}\r\nŞəms;Əliyeva;3.4.22;Günəş;300,50 ₼;Leyla Əliyeva;501234567\r\n;;;;;;\r\n`,
-    'with a title, gaps and the header again': `Siyahı, 2025\n\n${HEADER}\n\n${ROW}\n${HEADER}\n`,
+    'with a title, gaps, the header again and a total': `Siyahı, 2025\n\n${HEADER}\n\n${ROW}\n${HEADER}\nCəmi:,,,,300.50`,
     'in another order, case and language':
       'TELEFON\tQRUP\tФАМИЛИЯ\tad\tDOĞUM TARİXİ\tMonthly fee (AZN)\tValideynin adı\n(050) 123-45-67\tGünəş\tƏliyeva\tŞəms\t3 aprel 2022\t300.5\tLeyla Əliyeva',
     'with odd spaces and decomposed letters': rosterCsv(

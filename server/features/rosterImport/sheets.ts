@@ -15,6 +15,7 @@ const OFFICE_BINARY = 'd0cf11e0';
 const tidy = (cell: string) =>
   cell
     .normalize('NFC')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/\p{C}/gu, '')
     .trim()
