@@ -4,7 +4,6 @@ export const useMediaWords = defineWords('media', {
   en: {
     title: 'Media',
     album: 'Album',
-    group: 'Group',
     items_one: '{{count}} item',
     items_other: '{{count}} items',
     latest: 'Latest: {{day}}',
@@ -59,7 +58,6 @@ export const useMediaWords = defineWords('media', {
   az: {
     title: 'Media',
     album: 'Albom',
-    group: 'Qrup',
     items_other: '{{count}} fayl',
     latest: 'Sonuncu: {{day}}',
     noAlbums: 'Hələ şəkil yoxdur',
@@ -113,7 +111,6 @@ export const useMediaWords = defineWords('media', {
   ru: {
     title: 'Фото и видео',
     album: 'Альбом',
-    group: 'Группа',
     items_one: '{{count}} файл',
     items_few: '{{count}} файла',
     items_many: '{{count}} файлов',

@@ -87,7 +87,7 @@ export default function AlbumScreen({ route: { params } }: ScreenProps<'Album'>)
           items={items.data ?? []}
           startAt={openAt}
           onClose={() => setOpenAt(null)}
-          onEndReached={items.loadMore}
+          onEndReached={items.hasNextPage ? items.loadMore : undefined}
           renderExtra={editable && ((item) => <ItemControls album={editable} item={item} />)}
         />
       )}

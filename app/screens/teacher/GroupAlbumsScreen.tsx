@@ -2,44 +2,39 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useOffline } from '../../components/connection';
 import EmptyState from '../../components/EmptyState';
-import SelectField from '../../components/fields/SelectField';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
-import { useFormat } from '../../i18n';
 import { useMediaWords } from '../../i18n/words/media';
 import { useGroupAlbums } from '../../queries/albums';
+import { useChosenGroupId } from '../../stores/chosenGroup';
 import { useMe } from '../../stores/session';
 import AddButton from '../common/albums/AddButton';
 import AlbumGrid from '../common/albums/AlbumGrid';
 import UploadTray from '../common/albums/UploadTray';
 import { useBack, type ScreenProps } from '../common/routing';
+import GroupChooser from './roster/GroupChooser';
 import NewAlbumSheet from './upload/NewAlbumSheet';
 
 const LOOK = { icon: 'image-multiple', hue: 'pink' } as const;
 
 export default function GroupAlbumsScreen({ route }: ScreenProps<'GroupAlbums'>) {
-  const [t, format, offline] = [useMediaWords(), useFormat(), useOffline()];
+  const [t, offline] = [useMediaWords(), useOffline()];
   const navigation = useNavigation();
   const { groups } = useMe();
-  const group = groups.find(({ id }) => id === route.params?.groupId) ?? groups[0];
+  const chosenId = useChosenGroupId();
+  const groupId = route.params?.groupId ?? chosenId;
+  const group = groups.find(({ id }) => id === groupId);
   const albums = useGroupAlbums(group?.id);
   const [creating, setCreating] = useState(false);
 
   const header = (
     <>
-      {groups.length > 1 && (
-        <SelectField
-          label={t('group')}
-          value={group?.id}
-          options={groups.map(({ id, name, branchName }) => ({
-            value: id,
-            label: name,
-            detail: format.text(branchName),
-          }))}
-          onChange={(groupId) => navigation.setParams({ groupId })}
-        />
-      )}
+      <GroupChooser
+        groups={groups}
+        value={groupId}
+        onChoose={(id) => navigation.setParams({ groupId: id })}
+      />
       <UploadTray />
     </>
   );

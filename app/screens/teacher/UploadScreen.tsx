@@ -3,13 +3,13 @@ import PageHeader from '../../components/PageHeader';
 import QueryView from '../../components/QueryView';
 import { useMediaWords } from '../../i18n/words/media';
 import { useAlbum } from '../../queries/albums';
-import { useMe } from '../../stores/session';
+import { useChosenGroupId } from '../../stores/chosenGroup';
 import { useBack, type ScreenProps } from '../common/routing';
 import UploadForm from './upload/UploadForm';
 
 export default function UploadScreen({ route }: ScreenProps<'Upload'>) {
-  const [t, back, { groups }] = [useMediaWords(), useBack(), useMe()];
-  const { albumId, groupId = groups[0]?.id ?? null } = route.params ?? {};
+  const [t, back, chosenId] = [useMediaWords(), useBack(), useChosenGroupId()];
+  const { albumId, groupId = chosenId ?? null } = route.params ?? {};
   const album = useAlbum(albumId);
   if (!albumId) return <UploadForm groupId={groupId} />;
   if (album.data) return <UploadForm groupId={album.data.groupId} fixedAlbum={album.data} />;

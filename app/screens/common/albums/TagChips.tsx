@@ -30,6 +30,8 @@ export default function TagChips({ groupId, value, onChange }: Props) {
                   key={id}
                   role="checkbox"
                   label={name}
+                  // Always an icon, so that ticking a name does not move the others.
+                  icon={value.includes(id) ? 'check' : 'plus'}
                   selected={value.includes(id)}
                   onPress={() => toggle(id)}
                 />

@@ -4,8 +4,6 @@ import Card from '../../../components/Card';
 import { useOffline } from '../../../components/connection';
 import IconButton from '../../../components/IconButton';
 import ProgressBar from '../../../components/ProgressBar';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
 import Text from '../../../components/Text';
 import { useKitWords } from '../../../i18n/words/kit';
 import { useMediaWords } from '../../../i18n/words/media';
@@ -33,38 +31,48 @@ function Progress({ left }: { left: number }) {
   );
 }
 
-function StoppedRow({ upload }: { upload: QueuedUpload }) {
+function StoppedCard({ upload }: { upload: QueuedUpload }) {
   const [t, kit] = [useMediaWords(), useKitWords()];
   const { file, failure } = upload;
   const label = failure ? kit('retry') : t('sendNow');
+  const offline = useOffline();
   return (
-    <Row
-      title={t(failure ? 'notUploaded' : 'waitsForWifi')}
-      subtitle={[file.name, failure?.reason].filter(Boolean).join('\n')}
-      danger={Boolean(failure)}
-      leading={
-        <View className="h-14 w-14 overflow-hidden rounded-xl">
+    <Card>
+      <View className="flex-row gap-3">
+        <View className="h-16 w-16 overflow-hidden rounded-xl">
           <PickedThumbnail file={findHeld(file)} />
         </View>
-      }
-      action={
-        <>
-          <Button
-            compact
-            variant="secondary"
-            label={label}
-            spokenLabel={`${label}: ${file.name}`}
-            disabled={useOffline()}
-            onPress={() => (failure ? retryUpload : allowAnyNetwork)(upload)}
-          />
-          <IconButton
-            icon="delete"
-            label={t('dropFile', { name: file.name })}
-            onPress={() => dropUpload(upload)}
-          />
-        </>
-      }
-    />
+        <View className="flex-1">
+          <Text variant="label" tone={failure ? 'red' : 'ink'}>
+            {t(failure ? 'notUploaded' : 'waitsForWifi')}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {file.name}
+          </Text>
+          {failure && (
+            <Text variant="caption" tone="ink">
+              {failure.reason}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          compact
+          variant="secondary"
+          className="flex-1"
+          label={label}
+          spokenLabel={`${label}: ${file.name}`}
+          disabled={offline}
+          onPress={() => (failure ? retryUpload : allowAnyNetwork)(upload)}
+        />
+        <IconButton
+          icon="delete"
+          label={t('dropFile', { name: file.name })}
+          onPress={() => dropUpload(upload)}
+        />
+      </View>
+    </Card>
   );
 }
 
@@ -78,13 +86,6 @@ export default function UploadTray() {
   return (
     <>
       {queue.length > stopped.length && <Progress left={queue.length - stopped.length} />}
-      {stopped.length > 0 && (
-        <RowGroup>
-          {stopped.map((upload) => (
-            <StoppedRow key={upload.clientId} upload={upload} />
-          ))}
-        </RowGroup>
-      )}
       {failed.length > 1 && (
         <Button
           variant="secondary"
@@ -92,6 +93,9 @@ export default function UploadTray() {
           onPress={() => failed.forEach(retryUpload)}
         />
       )}
+      {stopped.map((upload) => (
+        <StoppedCard key={upload.clientId} upload={upload} />
+      ))}
     </>
   );
 }

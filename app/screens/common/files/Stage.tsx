@@ -23,6 +23,8 @@ const TAP_ZOOM = 2.5;
 /** A swipe turns the page when it would come to rest past this share of the width. */
 const TURN_SHARE = 0.25;
 const COAST_SECONDS = 0.15;
+/** A drag that starts down here belongs to a video's own slider. */
+const PLAYER_CONTROLS_HEIGHT = 110;
 
 /** Pages side by side: swipe to turn, pinch or double-tap to zoom, drag to look around. */
 export default function Stage({ index, keys, zoomable, renderPage, onStep }: Props) {
@@ -59,7 +61,7 @@ export default function Stage({ index, keys, zoomable, renderPage, onStep }: Pro
   };
 
   const drag = Gesture.Pan()
-    .withTestId('drag')
+    .hitSlop({ bottom: zoomable ? 0 : -PLAYER_CONTROLS_HEIGHT })
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       const { x, y } = shift.get();
@@ -101,7 +103,6 @@ export default function Stage({ index, keys, zoomable, renderPage, onStep }: Pro
   return (
     <GestureDetector gesture={Gesture.Simultaneous(drag, pinch, doubleTap)}>
       <View
-        testID="stage"
         collapsable={false}
         className="flex-1 overflow-hidden"
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
@@ -114,9 +115,11 @@ export default function Stage({ index, keys, zoomable, renderPage, onStep }: Pro
                   <View
                     key={keys[at]}
                     aria-hidden={at !== index}
-                    pointerEvents={zoomable ? 'none' : 'auto'}
                     className="absolute h-full w-full"
-                    style={{ left: (at - index) * width }}
+                    style={{
+                      left: (at - index) * width,
+                      pointerEvents: zoomable ? 'none' : 'auto',
+                    }}
                   >
                     {renderPage(at)}
                   </View>

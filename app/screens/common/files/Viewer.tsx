@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,14 +45,15 @@ export default function Viewer<Item extends Viewed>(props: ViewerProps<Item>) {
   useEffect(() => {
     if (!item) onClose();
   }, [item, onClose]);
+  const handleNearEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
-    if (nearEnd) onEndReached?.();
-  }, [nearEnd, onEndReached]);
+    if (nearEnd) handleNearEnd();
+  }, [nearEnd, index]);
   if (!item) return null;
 
   const title = t(item.type === 'video' ? 'videoOf' : 'photoOf', {
     number: index + 1,
-    total: items.length,
+    total: onEndReached ? `${items.length}+` : items.length,
   });
   const handleStep = (step: number) =>
     setPlace({ publicId: items[index + step]?.publicId, index: index + step });

@@ -15,7 +15,7 @@ export type ViewerProps<Item extends Viewed> = {
   /** The index to open at. */
   startAt: number;
   onClose: () => void;
-  /** Called near the last item, for a list that has more pages. */
+  /** Given while the list has more pages, and called near its last item. */
   onEndReached?: () => void;
   /** More under the picture, such as a teacher's controls. */
   renderExtra?: (item: Item) => ReactNode;
