@@ -15,6 +15,9 @@ import type { Db } from './tables/index';
 /** Inside JSON, SQLite does not know that a column is `jsonb` or `boolean` unless it is told. */
 type Stored<Row> = Partial<Record<keyof Row, 'jsonb' | 'boolean'>>;
 
+/** A query that yields one JSON value, and the way from that value to its rows. */
+type Part<Result> = { json: RawBuilder<string | null>; revive(parsed: unknown): Result };
+
 function nameOf({ selection }: SelectionNode) {
   if (AliasNode.is(selection) && IdentifierNode.is(selection.alias)) return selection.alias.name;
   if (ReferenceNode.is(selection) && ColumnNode.is(selection.column)) {
@@ -23,40 +26,52 @@ function nameOf({ selection }: SelectionNode) {
   throw new Error('A gathered query has to name each of its columns');
 }
 
-function sqliteObject(selections: readonly SelectionNode[], stored: Record<string, unknown>) {
-  const pairs = selections.map(nameOf).map((name) => {
-    const column = sql.ref(`row.${name}`);
-    const asJson =
-      stored[name] === 'boolean' ? sql`iif(${column}, 'true', 'false')` : stored[name] && column;
-    return sql`${sql.lit(name)}, ${asJson ? sql`json(${asJson})` : column}`;
-  });
-  return sql`json_object(${sql.join(pairs)})`;
-}
-
 export type Nesting = ReturnType<typeof nestingOn>;
 
 function nestingOn(db: Db) {
   type Query<Schema, From extends keyof Schema, Row> = SelectQueryBuilder<Schema, From, Row>;
-  const objectOf = (selections: readonly SelectionNode[] = [], stored = {}) =>
-    isPostgres(db) ? sql`to_json("row")` : sqliteObject(selections, stored);
-  const listOf = (object: RawBuilder<unknown>) =>
-    isPostgres(db) ? sql`coalesce(json_agg(${object}), '[]')` : sql`json_group_array(${object})`;
+  const postgres = isPostgres(db);
+
+  // A row travels as an array: writing and parsing its keys would cost more than finding it.
+  function packing<Row>(selections: readonly SelectionNode[] = [], stored: Stored<Row> = {}) {
+    const names = selections.map(nameOf);
+    const columns = names.map((name) => {
+      const column = sql.ref(`row.${name}`);
+      const kind = !postgres && stored[name as keyof Row];
+      if (kind === 'boolean') return sql`json(iif(${column}, 'true', 'false'))`;
+      return kind ? sql`json(${column})` : column;
+    });
+    const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
+    return {
+      packed: sql`${sql.raw(postgres ? 'json_build_array' : 'json_array')}(${sql.join(columns)})`,
+      unpack(values: unknown) {
+        const row = { ...blank };
+        names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+        return row as Row;
+      },
+    };
+  }
+
+  const textOf = (value: RawBuilder<unknown>, query: object) =>
+    sql<string | null>`(select cast(${value} as text) from ${query} as "row")`;
+
   return {
     /** The query's only row, or null. */
     one<Schema, From extends keyof Schema, Row>(
       query: Query<Schema, From, Row>,
       stored?: Stored<Row>,
-    ) {
-      const object = objectOf(query.toOperationNode().selections, stored);
-      return sql<Row | null>`(select cast(${object} as text) from ${query} as "row")`;
+    ): Part<Row | null> {
+      const { packed, unpack } = packing(query.toOperationNode().selections, stored);
+      return { json: textOf(packed, query), revive: (row) => (row ? unpack(row) : null) };
     },
     /** All its rows, in no promised order. */
     all<Schema, From extends keyof Schema, Row>(
       query: Query<Schema, From, Row>,
       stored?: Stored<Row>,
-    ) {
-      const list = listOf(objectOf(query.toOperationNode().selections, stored));
-      return sql<Row[]>`(select cast(${list} as text) from ${query} as "row")`;
+    ): Part<Row[]> {
+      const { packed, unpack } = packing(query.toOperationNode().selections, stored);
+      const list = sql`${sql.raw(postgres ? 'json_agg' : 'json_group_array')}(${packed})`;
+      return { json: textOf(list, query), revive: (rows) => ((rows ?? []) as []).map(unpack) };
     },
   };
 }
@@ -67,19 +82,21 @@ function nestingOn(db: Db) {
  */
 export function gathered<
   Args extends Record<string, string>,
-  Parts extends Record<string, RawBuilder<unknown>>,
+  Parts extends Record<string, Part<unknown>>,
 >(build: (db: Db, args: Args, nest: Nesting) => Parts) {
-  type Result = {
-    [Name in keyof Parts]: Parts[Name] extends RawBuilder<infer Part> ? Part : never;
-  };
-  const read = prepared((db, args: Args) =>
-    db.selectNoFrom(
-      Object.entries(build(db, args, nestingOn(db))).map(([name, part]) => part.as(name)),
-    ),
-  );
+  let parts: [name: string, part: Part<unknown>][] = [];
+  let blank: Record<string, unknown> = {};
+  const read = prepared((db, args: Args) => {
+    parts = Object.entries(build(db, args, nestingOn(db)));
+    blank = Object.fromEntries(parts.map(([name]) => [name, null]));
+    const values = parts.map(([, { json }]) => sql`coalesce(${json}, 'null')`);
+    return db.selectNoFrom(sql<string>`concat_ws(',', ${sql.join(values)})`.as('values'));
+  });
   return async (db: Db, args: Args) => {
-    const [parts = {}] = (await read(db, args)) as Record<string, unknown>[];
-    for (const name in parts) parts[name] &&= JSON.parse(parts[name] as string);
-    return parts as Result;
+    const [row] = await read(db, args);
+    const values: unknown[] = JSON.parse(`[${row?.values}]`);
+    const result = { ...blank };
+    parts.forEach(([name, part], index) => (result[name] = part.revive(values[index])));
+    return result as { [Name in keyof Parts]: ReturnType<Parts[Name]['revive']> };
   };
 }

@@ -6,7 +6,7 @@ import websocket from '@fastify/websocket';
 import { CLOCK_HEADER } from '@kp/contract/api/headers';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { prettifyError, type ZodType } from 'zod';
+import { compile, prettifyError, type ZodType } from 'zod';
 import { publicEndpoint } from '../features/endpoint';
 import { ENDPOINTS, FRAME_ENDPOINTS } from '../features/index';
 import type { Context } from '../live/context';
@@ -34,10 +34,13 @@ function useContractSchemas(app: FastifyInstance) {
     return error ? { error } : { value: data };
   });
   // Parsing drops whatever the reply's schema does not list, so a stray column cannot leak.
-  app.setSerializerCompiler<ZodType>(({ schema }) => (reply) => {
-    const { data, error } = schema.safeParse(reply);
-    if (error) throw new Error(`The reply breaks its schema: ${prettifyError(error)}`);
-    return JSON.stringify(data);
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    let compiled: ZodType | undefined;
+    return (reply) => {
+      const { data, error } = (compiled ??= compile(schema)).safeParse(reply);
+      if (error) throw new Error(`The reply breaks its schema: ${prettifyError(error)}`);
+      return JSON.stringify(data);
+    };
   });
 }
 

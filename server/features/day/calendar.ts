@@ -56,8 +56,8 @@ const readStretch = gathered((db, stretch: Stretch, nest) => ({
 
 type Calendar = Omit<Awaited<ReturnType<typeof readStretch>>, 'care'>;
 
-export function calendarDaysOf(dates: CalendarDate[], { child, ...records }: Calendar) {
-  const { hours } = found(child);
+export function calendarDaysOf(dates: CalendarDate[], records: Calendar) {
+  const { hours } = found(records.child);
   return dates.map((date) => {
     const attendance = records.attendance.find((row) => row.date === date) ?? null;
     const closedReason = records.closedDays.find((row) => row.date === date)?.reason ?? null;
@@ -67,11 +67,11 @@ export function calendarDaysOf(dates: CalendarDate[], { child, ...records }: Cal
 }
 
 export async function readDaysInBrief(db: Db, stretch: Stretch): Promise<DayInBrief[]> {
-  const { care, ...calendar } = await readStretch(db, stretch);
+  const calendar = await readStretch(db, stretch);
   const dates = datesFrom(stretch.first, daysBetween(stretch.first, stretch.last) + 1);
   return calendarDaysOf(dates, calendar).map((day) => {
     const [meals, sleep] = ['meal', 'sleep'].map((type) =>
-      care.find((row) => row.date === day.date && row.type === type),
+      calendar.care.find((row) => row.date === day.date && row.type === type),
     );
     return {
       ...day,

@@ -65,7 +65,7 @@ describe('the day', () => {
   });
 
   test('records form one timeline, newest first, with authors and comments', async () => {
-    const { attend, care, dayOf } = await startDay();
+    const { ids, attend, care, dayOf } = await startDay();
     await attend(TODAY, { ...here, leftAt: '14:50', pickedUpBy: 'Sevil' });
     await care(TODAY, '14:30', 'sleep', { start: '13:00', end: '14:30' });
     await care(TODAY, '08:40', 'mood', { mood: 'happy' }, 'Sang with the group');
@@ -74,6 +74,7 @@ describe('the day', () => {
 
     const day = await dayOf();
     expect(day.attendance).toEqual({ ...here, leftAt: '14:50', pickedUpBy: 'Sevil' });
+    expect(day.child).toEqual({ id: ids.child, firstName: 'Aylin', lastName: 'Əliyeva' });
     expect(day.timeline).toMatchObject([
       { kind: 'departure', at: '2025-03-12T10:50:00.000Z', pickedUpBy: 'Sevil', author: 'admin' },
       { kind: 'sleep', detail: { start: '13:00', end: '14:30' }, compared: null },

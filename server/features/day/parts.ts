@@ -132,7 +132,7 @@ const learningParts = (db: Db, args: DayArgs, nest: Nesting) => ({
   ),
   homework: nest.all(
     homeworkOf(db, args.childId)
-      .select(['assignedAt', 'editedAt', authorOf('authorId').as('author')])
+      .select(['assignedAt as createdAt', 'editedAt', authorOf('authorId').as('author')])
       .where('assignedAt', '>=', args.startsAt)
       .where('assignedAt', '<', args.endsAt),
   ),

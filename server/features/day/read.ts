@@ -1,19 +1,16 @@
 import type { Day } from '@kp/contract/api/day';
-import { lastLateMonth, remainderOf } from '@kp/contract/rules/billing';
-import { USUAL_OVER_DAYS } from '@kp/contract/rules/day';
+import { remainderOf } from '@kp/contract/rules/billing';
 import { fromQepik } from '@kp/contract/rules/money';
-import { datesFrom, mondayOf, shiftDate, type CalendarDate } from '@kp/contract/rules/time';
+import type { CalendarDate } from '@kp/contract/rules/time';
 import type { Actor } from '../../access/actor';
 import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables/index';
 import type { Clock } from '../../platform/clock';
 import { found } from '../../platform/errors';
+import { boundsOf } from './bounds';
 import { calendarDaysOf } from './calendar';
 import { readParts } from './parts';
 import { timelineOf } from './timeline';
-
-const CLOSED_AHEAD_DAYS = 30;
-const NOTICES_AHEAD_DAYS = 366;
 
 const latestBefore = (table: 'attendance' | 'careEntries') =>
   prepared((db, args: { childId: string; date: CalendarDate }) =>
@@ -33,22 +30,6 @@ async function lastRecordedBefore(db: Db, childId: string, date: CalendarDate) {
   return dates.sort().at(-1) ?? null;
 }
 
-function boundsOf(clock: Clock, date: CalendarDate, today: CalendarDate) {
-  const monday = mondayOf(date);
-  return {
-    date,
-    today,
-    first: monday,
-    last: shiftDate(monday, 6),
-    startsAt: clock.instantOf(date, '00:00'),
-    endsAt: clock.instantOf(shiftDate(date, 1), '00:00'),
-    usualFrom: shiftDate(date, -USUAL_OVER_DAYS),
-    noticesUntil: date === today ? shiftDate(today, NOTICES_AHEAD_DAYS) : date,
-    closedUntil: shiftDate(today, CLOSED_AHEAD_DAYS),
-    lateMonth: lastLateMonth(today),
-  };
-}
-
 export async function readDay(
   { db, clock }: { db: Db; clock: Clock },
   actor: Actor,
@@ -57,12 +38,12 @@ export async function readDay(
 ): Promise<Day> {
   const now = clock.now();
   const bounds = boundsOf(clock, date, actor.today);
-  const args = { ...bounds, childId, userId: actor.id, now };
+  const args = { ...bounds.limits, childId, userId: actor.id, now };
   const parts = await readParts(db, args, actor.role === 'parent');
   const { menu, nextEvent, nextClosedDay, unreadNote, unreadAnnouncement, overdue } = parts;
 
   const child = found(parts.child);
-  const week = calendarDaysOf(datesFrom(bounds.first, 7), parts);
+  const week = calendarDaysOf(bounds.week, parts);
   const { attendance, open, closedReason } = found(week.find((day) => day.date === date));
   const isBlank = !attendance && parts.care.length === 0;
   return {
@@ -71,7 +52,7 @@ export async function readDay(
     asOf: now,
     attendance,
     closed: open ? null : { reason: closedReason ?? {} },
-    timeline: timelineOf(parts, (time) => clock.instantOf(date, time)),
+    timeline: timelineOf(parts, bounds.instantOf),
     menu,
     week,
     lastRecordedDate: isBlank ? await lastRecordedBefore(db, childId, date) : null,

@@ -9,52 +9,54 @@ type PhotoItem = Extract<TimelineItem, { kind: 'photo' }>;
 /** Files this close together, from one person to one album, are one item. */
 const ONE_GO_MS = 20 * MINUTE_MS;
 
-const written = (author: string, createdAt: string, editedAt: string | null = null) => ({
+type Written = { author: string; createdAt: string; editedAt?: string | null };
+
+/** What every item has. Each kind adds its own by `Object.assign`, which is far quicker than a spread. */
+const itemOf = <Kind extends TimelineItem['kind']>(
+  kind: Kind,
+  id: string,
+  at: string,
+  { author, createdAt, editedAt }: Written,
+  comment: string | null = null,
+) => ({
+  id,
+  kind,
+  at,
   author,
   recordedAt: editedAt ?? createdAt,
-  edited: editedAt !== null,
-  comment: null,
+  edited: Boolean(editedAt),
+  comment,
 });
 
 function visitItems(visit: DayParts['visits'][number], instantOf: InstantOf): TimelineItem[] {
-  const arrival: TimelineItem = {
-    ...written(visit.arrivalAuthor, visit.arrivalCreatedAt, visit.arrivalEditedAt),
-    id: `${visit.id}:arrival`,
-    kind: 'arrival',
-    at: instantOf(visit.arrivedAt),
-    time: visit.arrivedAt,
-  };
-  if (!visit.leftAt || !visit.departureCreatedAt) return [arrival];
-  const departure: TimelineItem = {
-    ...written(visit.departureAuthor, visit.departureCreatedAt, visit.departureEditedAt),
-    id: `${visit.id}:departure`,
-    kind: 'departure',
-    at: instantOf(visit.leftAt),
-    pickedUpBy: visit.pickedUpBy,
-  };
-  return [arrival, departure];
+  const { id, arrivedAt, leftAt, pickedUpBy, departureCreatedAt } = visit;
+  const arrival = itemOf('arrival', `${id}:arrival`, instantOf(arrivedAt), {
+    author: visit.arrivalAuthor,
+    createdAt: visit.arrivalCreatedAt,
+    editedAt: visit.arrivalEditedAt,
+  });
+  const came = Object.assign(arrival, { time: arrivedAt });
+  if (!leftAt || !departureCreatedAt) return [came];
+  const departure = itemOf('departure', `${id}:departure`, instantOf(leftAt), {
+    author: visit.departureAuthor,
+    createdAt: departureCreatedAt,
+    editedAt: visit.departureEditedAt,
+  });
+  return [came, Object.assign(departure, { pickedUpBy })];
 }
 
 function careItem(entry: DayParts['care'][number], usual: DayParts['usual']) {
-  const { id, type, at, detail, meal, measure } = entry;
+  const { id, type, at, detail, meal, measure, note } = entry;
   const before = usual.find((row) => row.meal === meal);
   const measured = (type === 'meal' || type === 'sleep') && measure !== null;
-  return {
-    ...written(entry.author, entry.createdAt, entry.editedAt),
-    id,
-    kind: type,
-    at,
-    detail,
-    comment: entry.note,
-    compared: measured ? compareWithUsual(type, measure, before) : null,
-  } as TimelineItem;
+  const compared = measured ? compareWithUsual(type, measure, before) : null;
+  return Object.assign(itemOf(type, id, at, entry, note), { detail, compared }) as TimelineItem;
 }
 
 function runningNapItems({ runningNap: nap }: DayParts, instantOf: InstantOf): TimelineItem[] {
   if (!nap) return [];
-  const detail = { start: nap.start, end: null };
-  const item = { id: nap.id, at: instantOf(nap.start), detail, compared: null };
-  return [{ ...written(nap.author, nap.createdAt), ...item, kind: 'sleep' }];
+  const item = itemOf('sleep', nap.id, instantOf(nap.start), nap);
+  return [Object.assign(item, { detail: { start: nap.start, end: null }, compared: null })];
 }
 
 function photoItems(files: DayParts['files']) {
@@ -70,7 +72,7 @@ function photoItems(files: DayParts['files']) {
     );
     if (!item) {
       const album = { albumId, albumTitle: file.title, photos: 0, videos: 0, files: [] };
-      item = { ...written(author, createdAt), ...album, id, kind: 'photo', at: createdAt };
+      item = Object.assign(itemOf('photo', id, createdAt, file), album);
       items.push(item);
     }
     item.recordedAt = createdAt;
@@ -81,17 +83,8 @@ function photoItems(files: DayParts['files']) {
 }
 
 const learningItems = ({ grades, homework }: DayParts): TimelineItem[] => [
-  ...grades.map((grade) => ({
-    ...written(grade.author, grade.createdAt, grade.editedAt),
-    ...grade,
-    kind: 'grade' as const,
-  })),
-  ...homework.map((task) => ({
-    ...written(task.author, task.assignedAt, task.editedAt),
-    ...task,
-    kind: 'homework' as const,
-    at: task.assignedAt,
-  })),
+  ...grades.map((row) => Object.assign(itemOf('grade', row.id, row.at, row, row.comment), row)),
+  ...homework.map((row) => Object.assign(itemOf('homework', row.id, row.createdAt, row), row)),
 ];
 
 /** Newest first. Within one minute the order of the day holds: an arrival, then what followed it. */
