@@ -30,14 +30,14 @@ export default function AnnouncementForm({ scope, targetId, children }: Props) {
   const [clientId] = useState(() => randomUUID());
   const form = useSchemaForm(announcementBody, { scope, targetId, title: {}, body: {} });
 
-  const handlePost = async (values: Values) => {
+  const handleAnnounce = async (values: Values) => {
     await post.mutateAsync({ body: { ...values, clientId } });
     toast(t('posted'));
     navigation.goBack();
   };
 
   return (
-    <FormPage form={form} title={t('add')} submitLabel={t('post')} onSubmit={handlePost}>
+    <FormPage form={form} title={t('add')} submitLabel={t('post')} onSubmit={handleAnnounce}>
       {children(form)}
       <Text variant="caption">{t('languages')}</Text>
       <FormTranslated

@@ -41,7 +41,7 @@ const own = (seq, { text, clientId }) =>
   message(seq, text, { clientId, side: 'parent', authorId: 'parent-1' });
 const pageOf = (...items) => ({ items, nextCursor: null, asOf: NOW });
 
-async function openChat(replies = {}) {
+async function showConversation(replies = {}) {
   const Chat = (props) => (
     <>
       <ChatBackground />
@@ -67,7 +67,7 @@ async function say(text) {
 }
 
 test('a message goes by socket, shows once, and gets its receipt', async () => {
-  const { api, socket, sent } = await openChat();
+  const { api, socket, sent } = await showConversation();
   expect(sent('read')).toEqual([{ type: 'read', conversationId: 'chat-1', seq: 1 }]);
   await say(' Sabahınız xeyir ');
   expect(sent('typing')).toHaveLength(1);
@@ -86,7 +86,7 @@ test('a message goes by socket, shows once, and gets its receipt', async () => {
 });
 
 test('a lost acknowledgement is settled under the same clientId', async () => {
-  const { api, sent } = await openChat({ [POST]: ({ body }) => own(2, body) });
+  const { api, sent } = await showConversation({ [POST]: ({ body }) => own(2, body) });
   await say('Gəlirik');
   await screen.findByText('Sent', {}, { timeout: 8000 });
   expect(api.callsTo(POST)).toMatchObject([
@@ -95,7 +95,7 @@ test('a lost acknowledgement is settled under the same clientId', async () => {
 });
 
 test('a refused message stays, with the reason; one too long never leaves the field', async () => {
-  const { socket, sent } = await openChat({ [POST]: refuse('conversation_closed') });
+  const { socket, sent } = await showConversation({ [POST]: refuse('conversation_closed') });
   await say('Gəlirik');
   await act(async () =>
     socket.emit({
@@ -114,7 +114,7 @@ test('a refused message stays, with the reason; one too long never leaves the fi
 
 test('a gap is filled by asking from the server’s last time, with overlap', async () => {
   const later = pageOf(message(3, 'Üç'), message(2, 'İki'), message(1, 'Salam'));
-  const { api, socket } = await openChat({
+  const { api, socket } = await showConversation({
     [HISTORY]: ({ query }) => (query.since ? later : pageOf(message(1, 'Salam'))),
   });
   await act(async () => socket.emit({ type: 'message.new', ...message(3, 'Üç') }));
