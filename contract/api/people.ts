@@ -221,7 +221,11 @@ export const peopleRoutes = defineRoutes({
     reply: pageOf(child),
   },
   'GET /children/:id': { summary: 'One child’s record', params: idParams, reply: child },
-  'POST /children': { summary: 'Add a child', body: childBody, reply: child },
+  'POST /children': {
+    summary: 'Add a child',
+    body: childBody.extend({ clientId: id.optional() }),
+    reply: child,
+  },
   'PATCH /children/:id': {
     summary: 'Edit a child. Archiving it or changing its branch ends its enrolments',
     params: idParams,

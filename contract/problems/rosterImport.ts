@@ -103,6 +103,18 @@ export const rosterImportProblems = defineProblems({
     en: '“{value}” is not a date. Write the day first, as in 23.04.2022.',
     ru: '«{value}» — не дата. Сначала укажите день, например 23.04.2022.',
   },
+  roster_start_before_birth: {
+    status: 400,
+    az: '«{value}» uşağın doğum tarixindən əvvəldir.',
+    en: '“{value}” is before the child was born.',
+    ru: '«{value}» — раньше даты рождения ребёнка.',
+  },
+  roster_billing_past: {
+    status: 400,
+    az: 'İdxal keçmiş ayları hesablamır. Bu ayı və ya sonrakı ayı seçin.',
+    en: 'An import bills no past months. Choose this month or a later one.',
+    ru: 'При загрузке списка прошлые месяцы не начисляются. Выберите текущий или более поздний.',
+  },
   roster_day_first: {
     status: 400,
     az: 'Tarixlərdə əvvəl gün oxunur: «{value}» — {date}.',
@@ -138,6 +150,12 @@ export const rosterImportProblems = defineProblems({
     az: 'Eyni doğum tarixli oxşar ad var: {name}. Eyni uşaqdırsa, adı eyni cür yazın.',
     en: '{name} has the same date of birth. If this is the same child, spell the name alike.',
     ru: 'Есть похожее имя с той же датой рождения: {name}. Если это один ребёнок, напишите имя одинаково.',
+  },
+  roster_child_elsewhere: {
+    status: 400,
+    az: 'Eyni adlı və doğum tarixli uşaq başqa qrupda, filialda və ya arxivdədir, ona görə bu sətir buraxılır. Başqa uşaqdırsa, onu «Uşaqlar» bölməsində əlavə edin.',
+    en: 'A child of this name and date of birth is in another group, another branch or the archive, so this row is left out. If this is a different child, add them under Children.',
+    ru: 'Ребёнок с таким именем и датой рождения есть в другой группе, другом филиале или в архиве, поэтому строка пропущена. Если это другой ребёнок, добавьте его в разделе «Дети».',
   },
   roster_child_differs: {
     status: 400,

@@ -26,7 +26,7 @@ export default [
   { name: 'enrol', as: 'admin', path: childPath, prepare: tap(/in a group|Qrupa yaz|в группу/) },
   { name: 'groups', as: 'admin', path: '/admin/groups' },
   { name: 'accounts', as: 'admin', path: '/admin/accounts' },
-  { name: 'account', as: 'admin', path: '/admin/accounts', prepare: tap(/ · 0\d\d /) },
+  { name: 'account', as: 'admin', path: '/admin/accounts', prepare: tap(/ · parent/) },
   { name: 'import', as: 'admin', path: '/admin/import', prepare: chooseRoster },
   { name: 'enrolments', as: 'parent', path: '/enrolments' },
 ] satisfies Shot[];

@@ -51,7 +51,7 @@ export const useAdminHomeWords = defineWords('adminHome', {
     attendance: 'Посещаемость сегодня',
     here: 'В саду',
     left: 'Ушли',
-    away: 'Нет',
+    away: 'Не пришли',
     unrecorded: 'Без отметки',
     unpaid: 'Не оплачено: {{amount}}',
     nothingUnpaid: 'Долгов нет',

@@ -58,7 +58,7 @@ export default {
       order: 1,
       screen: 'ChildRecords',
       title: { az: 'Uşaqlar', en: 'Children', ru: 'Дети' },
-      icon: 'account-child',
+      icon: 'teddy-bear',
       hue: 'amber',
     },
     {

@@ -2,6 +2,7 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import PageHeader from '../../components/PageHeader';
+import RowGroup from '../../components/RowGroup';
 import { useEnrolmentWords } from '../../i18n/words/enrolments';
 import { useEnrolments } from '../../queries/people';
 import { useChosenChild } from '../../stores/chosenChild';
@@ -15,7 +16,12 @@ function EnrolmentList({ childId }: { childId: string }) {
   return (
     <PagedList
       query={useEnrolments(childId)}
-      renderItem={(enrolment) => <EnrolmentRow enrolment={enrolment} />}
+      spaced
+      renderItem={(enrolment) => (
+        <RowGroup>
+          <EnrolmentRow enrolment={enrolment} />
+        </RowGroup>
+      )}
       empty={<EmptyState icon="school" hue="indigo" title={t('none')} text={t('noneText')} />}
     />
   );

@@ -121,6 +121,19 @@ test('a move changes teachers at once and bills the month once', async () => {
   expect(await charges(ids.child)).toEqual({ '2025-03': '450.00' });
 });
 
+test('a move keeps a pause and a last day', async () => {
+  const { as, ids, groupId } = await setUp();
+  await as.admin.patch(`/enrolments/${ids.childEnrolment}`, {
+    status: 'paused',
+    endDate: '2025-06-30',
+  });
+  const { body } = await as.admin.post(`/enrolments/${ids.childEnrolment}/move`, {
+    groupId,
+    startDate: TODAY,
+  });
+  expect(body).toMatchObject({ groupId, status: 'paused', endDate: '2025-06-30' });
+});
+
 test('a move on the first day corrects a wrong group', async () => {
   const { as, ids, enrol, sees, charges, groupId } = await setUp();
   const { id } = await enrol({ groupId });

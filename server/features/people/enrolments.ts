@@ -167,13 +167,19 @@ export async function moveEnrolment(
   );
   const eve = shiftDate(startDate, -1);
   const ended = { ...old, endDate: old.endDate && old.endDate < eve ? old.endDate : eve };
+  // A pause and a last day that were already set hold in the new group too.
+  const carried = {
+    status: old.status,
+    pausedOn: old.pausedOn,
+    endDate: old.endDate && old.endDate >= startDate ? old.endDate : null,
+  };
   await billed(change, child.id, undefined, async () => {
     await save(db, {
       ...ended,
       status: isCancelled(ended) ? 'ended' : enrolmentStatusOn(ended, today),
     });
     if (leavesBranch) await transferChild(change, child, group.branchId);
-    await save(db, next);
+    await save(db, { ...next, ...carried });
   });
   return { id: next.id };
 }

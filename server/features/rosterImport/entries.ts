@@ -129,6 +129,8 @@ function readEntry(
     allergies: text('allergies', LIMITS.allergies),
     parents: PARENT_COLUMNS.flatMap(parent),
   };
+  if (birthDate && entry.startDate && entry.startDate < birthDate)
+    refuse('startDate', 'roster_start_before_birth');
   return birthDate && findings.problems.length === problemsBefore ? { ...entry, birthDate } : null;
 }
 

@@ -69,6 +69,9 @@ test('one bad row stops the whole file', async () => {
     },
   ]);
   expect((await importRoster(as.branchAdmin, file)).code).toBe('roster_has_problems');
+  expect((await importRoster(as.branchAdmin, FAMILIES, { billingFrom: '2025-02' })).code).toBe(
+    'roster_billing_past',
+  );
   expect(await countOf(db, 'children')).toBe(3);
   const { status, body } = await previewRoster(
     as.branchAdmin,
@@ -126,6 +129,17 @@ test('it reaches no other branch, no staff account and no parent who was unlinke
   expect(codesOf(body.problems)).toEqual(['6 roster_branch_unknown']);
   expect(body.counts).toMatchObject({ parents: 0, links: 0, known: 1 });
   expect(JSON.stringify(body)).not.toContain('farParent');
+});
+
+test('a namesake in another group or branch gains no parent', async () => {
+  const { as, ids } = await startServer();
+  const file = rosterCsv(
+    'Aylin,Əliyeva,15.06.2021,Günəş,1,Lalə,0501234567',
+    'Murad,Həsənov,15.06.2021,group,1,Rauf,0551234567',
+  );
+  const { warnings, counts } = (await previewRoster(as.admin, file, { branchId: ids.branch })).body;
+  expect(codesOf(warnings)).toEqual(['2 roster_child_elsewhere', '3 roster_child_elsewhere']);
+  expect(counts).toEqual({ children: 0, known: 2, parents: 0, links: 0, enrolments: 0 });
 });
 
 test('slips wait for their administrator alone, and no new import replaces them', async () => {

@@ -108,15 +108,20 @@ export function matchChildren(
     const namesakes = storedAs(identityOf(entry));
     const known = namesakes.find((child) => child.branchId === branchId) ?? namesakes[0];
     const enrolments = known ? enrolmentsOf(known.id) : [];
-    const enrols =
-      !known || (known.active && known.branchId === branchId && enrolments.length === 0);
+    const enrols = enrolments.length === 0;
 
     if (known) {
       const inGroup = enrolments.filter(({ groupId }) => groupId === group?.id);
-      if (!known.active) warn(null, 'child_archived');
-      if (known.branchId !== branchId) warn('branch', 'roster_child_differs');
-      else if (group && !enrols && inGroup.length === 0) warn('group', 'roster_child_differs');
-      else if (
+      // It may be a namesake, whose record must not be opened to this row's parents.
+      if (
+        !known.active ||
+        known.branchId !== branchId ||
+        (group && !enrols && inGroup.length === 0)
+      ) {
+        warn(null, 'roster_child_elsewhere');
+        return [{ ...entry, branchId, knownId: known.id, parents: [] }];
+      }
+      if (
         monthlyFee &&
         inGroup.length > 0 &&
         inGroup.every((one) => one.monthlyFee !== toQepik(monthlyFee))

@@ -1,5 +1,6 @@
 import { rosterOptions } from '@kp/contract/api/rosterImport';
 import { ROSTER_MAX_BYTES, XLSX_TYPE } from '@kp/contract/rules/rosterColumns';
+import { monthOf } from '@kp/contract/rules/time';
 import { ADMINS } from '../../access/actor';
 import { anyOf, canSeeBranch } from '../../access/rules';
 import { Problem } from '../../platform/errors';
@@ -31,6 +32,9 @@ async function receiveRoster(call: SignedInCall<'POST /roster-import'>) {
   const { db, actor, language } = call;
   const { bytes, options } = await receiveParts(call);
   if (!(await canSeeBranch(db, actor, options.branchId ?? []))) throw new Problem('not_found');
+  if (options.billingFrom && options.billingFrom < monthOf(actor.today)) {
+    throw new Problem('roster_billing_past', { field: 'billingFrom' });
+  }
   return { options, roster: await readRosterFile(bytes, { language, today: actor.today }) };
 }
 

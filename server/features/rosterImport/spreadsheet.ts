@@ -13,6 +13,7 @@ export type Outcome<Result> = { result: Result } | { code: ProblemCode; values?:
 
 const TIME_LIMIT_MS = 60_000;
 const IDLE_MS = 15_000;
+const MOST_WAITING = 8;
 const resourceLimits = { maxOldGenerationSizeMb: 256 };
 const oneAtATime = pLimit(1);
 
@@ -48,7 +49,13 @@ async function inWorker<Result>(task: Task) {
   return outcome.result;
 }
 
-export const readRosterFile = (bytes: Uint8Array, reading: Reading) =>
-  oneAtATime(() => inWorker<Roster>({ ...reading, bytes }));
+function queued<Result>(task: Task) {
+  if (oneAtATime.pendingCount >= MOST_WAITING)
+    throw new Problem('too_often', { values: { minutes: 1 } });
+  return oneAtATime(() => inWorker<Result>(task));
+}
 
-export const templateFile = (reading: Reading) => oneAtATime(() => inWorker<Uint8Array>(reading));
+export const readRosterFile = (bytes: Uint8Array, reading: Reading) =>
+  queued<Roster>({ ...reading, bytes });
+
+export const templateFile = (reading: Reading) => queued<Uint8Array>(reading);

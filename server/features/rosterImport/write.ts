@@ -97,7 +97,7 @@ export async function writePlan(change: Change, plan: Plan, issued: Issued, bill
       .execute();
   }
   const enrolledIds = enrolments.map(({ childId }) => childId);
-  if (firstBilled <= monthOf(today)) await refreshCharges(db, enrolledIds, today, firstBilled);
+  if (firstBilled === monthOf(today)) await refreshCharges(db, enrolledIds, today);
   const watchers = await watchersOf(db, enrolledIds, today);
   tellAccessChanged(change, [
     ...watchers.map(({ userId }) => userId),

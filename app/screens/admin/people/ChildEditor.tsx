@@ -1,5 +1,7 @@
 import { childBody, type ChildRecord } from '@kp/contract/api/people';
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { FormChoice, FormDate, FormText } from '../../../components/form';
 import { usePeopleWords } from '../../../i18n/words/people';
@@ -16,9 +18,13 @@ export default function ChildEditor({ record, onClose }: EditorProps<ChildRecord
   const branches = useBranches();
   const create = usePeopleWrite('POST /children');
   const update = usePeopleWrite('PATCH /children/:id');
+  const [clientId] = useState(randomUUID);
   const handleSave = async (body: z.output<typeof childBody>) => {
     if (record) await update({ params: { id: record.id }, body });
-    else navigation.navigate('ChildRecord', { childId: (await create({ body })).id });
+    else
+      navigation.navigate('ChildRecord', {
+        childId: (await create({ body: { ...body, clientId } })).id,
+      });
   };
   return (
     <RecordForm

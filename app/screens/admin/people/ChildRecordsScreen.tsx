@@ -87,7 +87,7 @@ export default function ChildRecordsScreen() {
         active && parents.length === 0 && <Pill key="parent" label={t('noParent')} hue="amber" />,
       ]}
       empty={{
-        icon: 'account-child',
+        icon: 'teddy-bear',
         title: t('noChildren'),
         text: archived ? undefined : t('noChildrenText'),
       }}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
 import { refuse, renderScreen } from '../../../testing/render';
@@ -16,7 +16,10 @@ const choices = {
   groups: [],
   courses: [],
 };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('a taken login keeps the form, and a new account’s slip prints with its name as text', async () => {
   const replies = {

@@ -20,7 +20,7 @@ const slipHtml = ({ displayName, children, login, temporaryPassword }: SignInSli
   <p>${escapeHtml(children.join('; '))}</p>
   <p>Ünvan · Address · Адрес<b>${escapeHtml(SERVER_URL)}</b></p>
   <p>Login · Логин<b>${escapeHtml(formatLogin(login))}</b></p>
-  <p>Müvəqqəti şifrə · Temporary password · Временный пароль<b>${escapeHtml(temporaryPassword)}</b></p>
+  <p>Şifrə · Password · Пароль<b>${escapeHtml(temporaryPassword)}</b></p>
 </section>`;
 
 export const printSlips = (slips: SignInSlip[]) =>

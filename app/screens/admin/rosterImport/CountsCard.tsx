@@ -12,7 +12,7 @@ export default function CountsCard({ counts, done, ...titles }: Props) {
       hue={done ? 'green' : 'cyan'}
       icon={done ? 'check-circle' : 'file-table'}
       figures={[
-        { icon: 'account-child', value: counts.children, label: t('newChildren') },
+        { icon: 'teddy-bear', value: counts.children, label: t('newChildren') },
         { icon: 'account-key', value: counts.parents, label: t('newParents') },
         { icon: 'account-check', value: counts.known, label: t('known') },
       ]}
