@@ -11,7 +11,7 @@ export const linkText = ({ kind, url }: ContactLink) =>
   kind === 'whatsapp'
     ? url.replace('https://wa.me/', '+')
     : url
-        .replace(/^https:\/\/(t\.me|instagram\.com)\/(?=\w)/, '@')
+        .replace(/^https:\/\/(t\.me|instagram\.com)\/(?=[\w.]+$)/, '@')
         .replace(/^(https:\/\/|mailto:)/, '');
 
 export type AskChannel = 'whatsapp' | 'telegram' | 'sms';
