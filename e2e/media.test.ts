@@ -103,6 +103,11 @@ test('a video waits for Wi-Fi, a failed photo waits for a retry, and the parent 
   await button(teacher, 'Send now: song.mov').click();
   await expect(thumbnails(teacher)).toHaveCount(2, { timeout: 20_000 });
 
+  await button(teacher, 'Rename album').click();
+  await teacher.getByRole('textbox', { name: 'Name' }).fill('Spring concert');
+  await button(teacher, 'Save').click();
+  await expect(teacher.getByRole('heading', { name: 'Spring concert' })).toBeVisible();
+
   const parent = await openAs(family, { path: `/albums/${album.id}` });
   const ranged = parent.waitForResponse((response) => response.status() === 206);
   await button(parent, /^Video,/).click();

@@ -51,9 +51,9 @@ export const mediaProblems = defineProblems({
   },
   video_codec_refused: {
     status: 400,
-    az: 'Bu videonun kodlaşdırması dəstəklənmir. Onu H.264 və ya HEVC kimi saxlayın.',
-    en: 'This video’s encoding is not supported. Save it as H.264 or HEVC.',
-    ru: 'Кодек этого видео не поддерживается. Сохраните его в H.264 или HEVC.',
+    az: 'Bu videonun kodlaşdırması dəstəklənmir. Onu AAC səslə H.264 və ya HEVC kimi saxlayın.',
+    en: 'This video’s encoding is not supported. Save it as H.264 or HEVC with AAC sound.',
+    ru: 'Кодек этого видео не поддерживается. Сохраните его в H.264 или HEVC со звуком AAC.',
   },
   tags_invalid: {
     status: 400,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { useVideoPlayer } from 'expo-video';
 import { NOW, renderScreen } from '../../testing/render';
@@ -7,6 +8,8 @@ import GroupAlbumsScreen from '../teacher/GroupAlbumsScreen';
 import UploadScreen from '../teacher/UploadScreen';
 import AlbumScreen from './AlbumScreen';
 import { pickFiles } from './files/pickFiles';
+// Compiled here, so that no test waits for it.
+import './files/Viewer';
 
 jest.mock('./files/pickFiles', () => ({ pickFiles: jest.fn() }));
 jest.mock('expo-media-library', () => ({}));
@@ -15,6 +18,7 @@ jest.mock('expo-video', () => {
   return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player) };
 });
 
+const [AYLIN, NIGAR] = [randomUUID(), randomUUID()];
 const page = (...items) => ({ items, nextCursor: null });
 const album = { id: 'album-1', groupId: 'group-1', childId: null, title: '', date: '2025-03-12' };
 const card = { ...album, updatedAt: NOW, itemCount: 2, cover: { publicId: 'file-1' } };
@@ -22,7 +26,7 @@ const item = (number, more) => ({
   id: `item-${number}`,
   publicId: `file-${number}`,
   type: 'photo',
-  childIds: ['child-1'],
+  childIds: [AYLIN],
   createdAt: NOW,
   ...more,
 });
@@ -39,13 +43,15 @@ const replies = {
   'GET /albums/:id': album,
   'GET /albums/:id/items': page(item(1), item(2, { type: 'video', durationSec: 7, childIds: [] })),
   'GET /groups/:id/roster/:date': {
-    children: [child('child-1', 'Aylin', 'present'), child('child-2', 'Nigar', 'absent')],
+    children: [child(AYLIN, 'Aylin', 'present'), child(NIGAR, 'Nigar', 'absent')],
   },
   'PATCH /media/:id': item(1),
 };
 const params = { albumId: 'album-1' };
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 test('a parent’s albums show a cover fetched with the token, and open for that child', async () => {
   const { navigations } = await renderScreen(AlbumsScreen, { replies });
@@ -80,7 +86,8 @@ test('a teacher sees what is untagged and changes tags from the viewer', async (
   await press('Tags');
   await press('Nigar', 'checkbox');
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Save' })[0]));
-  expect(api.callsTo('PATCH /media/:id')[0].body).toEqual({ childIds: ['child-1', 'child-2'] });
+  await waitFor(() => expect(api.callsTo('PATCH /media/:id')).toHaveLength(1));
+  expect(api.callsTo('PATCH /media/:id')[0].body).toEqual({ childIds: [AYLIN, NIGAR] });
 });
 
 test('offline, a teacher can look but not add', async () => {

@@ -22,7 +22,7 @@ export async function convertApart(job: 'heic' | 'video', source: string, folder
     timeout: TIME_LIMIT_MS,
     killSignal: 'SIGKILL',
   });
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   let outcome: Outcome | undefined;
   child.on('message', (message: Outcome) => (outcome = message));
   await once(child, 'close');

@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -14,6 +16,10 @@ import { join } from 'node:path';
 import { Problem } from '../errors';
 import { variantName } from './layout';
 import { readStretch } from './sniff';
+
+const PLAYABLE_CODECS = ['avc', 'hevc', 'vp9', 'av1'];
+
+Logging.level = LogLevel.Silent;
 
 /** An MP4 is a row of boxes that state their length. In a cut-off file the last one overruns. */
 async function isWhole(path: string) {
@@ -49,9 +55,10 @@ export async function writeVideo(source: string, folder: string) {
     tracks: 'primary',
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},
-    showWarnings: false,
   });
-  if (!conversion.isValid || !conversion.utilizedTracks.includes(track)) {
+  const sound = await input.getPrimaryAudioTrack();
+  const allKept = [track, sound].every((one) => !one || conversion.utilizedTracks.includes(one));
+  if (!allKept || !PLAYABLE_CODECS.includes(`${await track.getCodec()}`)) {
     throw new Problem('video_codec_refused');
   }
   await conversion.execute();
