@@ -16,11 +16,11 @@ export const finishedRun = (client) =>
   );
 
 export const previewRoster = (client, file, fields = {}) =>
-  upload(client, '/roster-import/preview', fields, file, 'roster.csv');
+  upload(client, '/roster-import/preview', fields, Buffer.from(file), 'roster.csv');
 
 /** Imports a file to the end, and gives the finished run or the refusal. */
 export async function importRoster(client, file, fields = {}) {
-  const started = await upload(client, '/roster-import', fields, file, 'roster.csv');
+  const started = await upload(client, '/roster-import', fields, Buffer.from(file), 'roster.csv');
   if (started.status !== 200) return started.body;
   const run = await finishedRun(client);
   await client.delete('/roster-import');

@@ -144,7 +144,7 @@ test('a namesake in another group or branch gains no parent', async () => {
 
 test('slips wait for their administrator alone, and no new import replaces them', async () => {
   const { as } = await startServer();
-  await upload(as.branchAdmin, '/roster-import', {}, FAMILIES);
+  await upload(as.branchAdmin, '/roster-import', {}, Buffer.from(FAMILIES));
   expect((await finishedRun(as.branchAdmin)).slips).toHaveLength(2);
   expect((await as.admin.get('/roster-import')).body).toEqual({ state: 'none', progress: 0 });
   expect((await importRoster(as.branchAdmin, FAMILIES)).code).toBe('roster_busy');

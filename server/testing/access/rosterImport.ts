@@ -3,7 +3,7 @@ import { multipart } from '../files';
 import { finishedRun } from '../roster';
 
 const FILE = 'First name,Last name,Date of birth\nNur,Quliyeva,03.04.2021';
-const fileFor = ({ ids }) => multipart({ branchId: ids.branch }, FILE, 'roster.csv');
+const fileFor = ({ ids }) => multipart({ branchId: ids.branch }, Buffer.from(FILE), 'roster.csv');
 
 export default {
   'GET /roster-import/template': { allowed: ADMINS },
