@@ -134,6 +134,7 @@ describe('finding', () => {
   test('an offer is found in any language, and narrowed by its branch', () => {
     for (const typed of ['шахмат', 'CHESS', 'sahmat nerimanov'])
       expect(ids(searchCatalogue(ALL, typed).courses)).toEqual(['chess']);
+    expect(searchCatalogue(ALL, 'ar').branches).toEqual([]);
     expect(searchCatalogue(ALL, 'chess shams').courses).toEqual([]);
     expect(ids(searchCatalogue(ALL, 'muzyka').courses)).toEqual(['music']);
     expect(ids(searchCatalogue(ALL, 'bus').services)).toEqual(['bus']);

@@ -9,17 +9,22 @@ import type { LocalTime } from './time';
 
 const spellingsOf = (text: Translated) => Object.values(text).join(' ');
 
+/** A few letters must start a word; more may stand anywhere in one. */
+const needlesOf = (typed: string) =>
+  searchWords(typed).map((word) => (word.length < 4 ? ` ${word}` : word));
+
 /** Folding is the slow part of a search, so each record is folded once. */
 const foldedTexts = new WeakMap<object, string>();
 
 function foldedOf(record: Branch | Course | Service) {
   const folded =
     foldedTexts.get(record) ??
-    foldForSearch(
-      'title' in record
-        ? spellingsOf(record.title)
-        : [spellingsOf(record.name), spellingsOf(record.district), record.address].join(' '),
-    );
+    ' ' +
+      foldForSearch(
+        'title' in record
+          ? spellingsOf(record.title)
+          : [spellingsOf(record.name), spellingsOf(record.district), record.address].join(' '),
+      );
   foldedTexts.set(record, folded);
   return folded;
 }
@@ -65,7 +70,7 @@ export function searchCatalogue(
   typed: string,
   age: number | null = null,
 ) {
-  const words = searchWords(typed);
+  const words = needlesOf(typed);
   const matching = <Offer extends Course | Service>(offers: Offer[], branch: Branch) =>
     words.length === 0 ? [] : offers.filter((offer) => offerMatches(offer, branch, words));
   const courses = placed(branches, (branch) => matching(branch.courses, branch));
@@ -91,7 +96,7 @@ export function findCourses(
   typed: string,
   { age, branchId, maxManats }: CourseFilters,
 ) {
-  const words = searchWords(typed);
+  const words = needlesOf(typed);
   const isAffordable = ({ monthlyPrice }: Course) =>
     maxManats === null || (monthlyPrice !== null && toQepik(monthlyPrice) <= maxManats * 100);
   return placed(

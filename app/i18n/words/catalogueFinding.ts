@@ -36,7 +36,7 @@ export const useFindingWords = defineWords('catalogueFinding', {
   az: {
     findBranch: 'Filial seçin',
     searchAll: 'Filial, rayon və ya kurs',
-    searchCourses: 'Musiqi, şahmat, ingilis dili…',
+    searchCourses: 'Musiqi, şahmat…',
     branches_other: '{{count}} filial',
     branchesFit_other: '{{count}} filial uyğundur',
     district: 'Rayon',
@@ -66,7 +66,7 @@ export const useFindingWords = defineWords('catalogueFinding', {
   ru: {
     findBranch: 'Выберите филиал',
     searchAll: 'Филиал, район или курс',
-    searchCourses: 'Музыка, шахматы, английский…',
+    searchCourses: 'Музыка, шахматы…',
     branches_one: '{{count}} филиал',
     branches_few: '{{count}} филиала',
     branches_many: '{{count}} филиалов',

@@ -51,7 +51,7 @@ function BranchEditor({ branch }: { branch: Branch }) {
           icon="map-marker"
           hue="red"
           title={t('details')}
-          subtitle={dotted(branch.address, branch.phone)}
+          subtitle={`${branch.address}\n${branch.phone}`}
           onPress={() => setEditing('details')}
         >
           <StatusMarks texts={[branch.name, branch.district, branch.description]} />

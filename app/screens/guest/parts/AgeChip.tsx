@@ -21,7 +21,7 @@ function Numbers({ label, value, onChange }: NumbersProps) {
       <Text variant="eyebrow">{label}</Text>
       <ChipRow wrap radioLabel={label}>
         {TWELVE.map((number) => (
-          <View key={number} className="min-w-11 grow basis-[13%]">
+          <View key={number} className="grow basis-[22%]">
             <Chip
               role="radio"
               label={String(number)}

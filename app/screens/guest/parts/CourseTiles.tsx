@@ -1,5 +1,5 @@
 import type { Branch, Course } from '@kp/contract/api/catalogue';
-import { fitsAge } from '@kp/contract/rules/ages';
+import { fitOf } from '@kp/contract/rules/ages';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -17,15 +17,16 @@ import PickButton, { type OfferProps } from './PickButton';
 
 type TileProps = OfferProps<Course> & { age: number | null; atHome?: boolean };
 
-/** A course that is not for the child's age turns grey and says why. */
+/** It says how it fits the child's age, and turns grey once outgrown. */
 const CourseTile = memo(function CourseTile({ item, branch, age, atHome }: TileProps) {
   const t = useCatalogueWords();
   const format = useFormat();
   const wording = useWording();
   const navigation = useNavigation();
   const narrow = useWindowDimensions().width < 360;
-  const misfit = age !== null && !fitsAge(item, age) && wording.fit(item, age);
-  const { icon, hue } = misfit ? { ...lookOf(item), hue: 'gray' as const } : lookOf(item);
+  const fit = age !== null && wording.fit(item, age);
+  const outgrown = age !== null && fitOf(item, age).kind === 'outgrown';
+  const { icon, hue } = outgrown ? { ...lookOf(item), hue: 'gray' as const } : lookOf(item);
   const tone = `on-${hue}` as const;
   return (
     <View className="grow">
@@ -45,7 +46,7 @@ const CourseTile = memo(function CourseTile({ item, branch, age, atHome }: TileP
             {format.text(item.title)}
           </Text>
           <Text variant="small" weight="regular" tone={tone} className="grow">
-            {dotted(wording.ages(item), misfit, item.places === 'waiting' && t('waiting'))}
+            {dotted(wording.ages(item), fit, item.places === 'waiting' && t('waiting'))}
           </Text>
           <Text variant="caption" weight="black" tone={tone}>
             {wording.price(item)}

@@ -1,7 +1,7 @@
 import { isCourse, priceOf } from '@kp/contract/rules/offers';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../i18n';
@@ -16,12 +16,14 @@ export default memo(function OfferRow({ item, branch, atHome }: OfferProps & { a
   const wording = useWording();
   const navigation = useNavigation();
   const course = isCourse(item) ? item : null;
+  const { width } = useWindowDimensions();
+  const hasRoomForIcon = !atHome || width >= (course ? 420 : 360);
   const details = isCourse(item)
     ? [wording.summary(item), format.text(item.included)].filter(Boolean).join('\n')
     : format.text(item.description);
   return (
     <Row
-      {...lookOf(item)}
+      {...(hasRoomForIcon && lookOf(item))}
       title={format.text(item.title)}
       subtitle={atHome ? details : dotted(format.text(branch.name), course && wording.ages(course))}
       lines={course ? 4 : 2}

@@ -44,7 +44,10 @@ export function useComparison(branches: Branch[], age: number | null): Compariso
   return [
     { title: cost('lowestFee'), cells: fees },
     row(t('programmes'), ({ suitable }) =>
-      suitable.map((item) => `${format.text(item.title)}\n${wording.price(item)}`),
+      suitable.map(
+        (item) =>
+          `${format.text(item.title)}\n${item.monthlyPrice ? format.money(item.monthlyPrice) : t('askPrice')}`,
+      ),
     ),
     row(t('places'), ({ places }) => [places && t(places)]),
     row(t('age'), ({ ages }) => [ages && wording.ages(ages)]),
