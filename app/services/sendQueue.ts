@@ -34,7 +34,8 @@ export function createSendQueue<Payload>(
   deliver: (item: Queued<Payload>) => Promise<unknown>,
 ) {
   type Item = Queued<Payload>;
-  const useQueue = createUserStore<{ items: Item[] }>(`queue.${name}`, { items: [] });
+  // Shared, or a second tab would write its own queue over what the first has not sent yet.
+  const useQueue = createUserStore<{ items: Item[] }>(`queue.${name}`, { items: [] }, { sharedByWindows: true });
   const items = () => useQueue.getState().items;
   const waiting = () => items().filter((item) => item.status === 'waiting');
   const discard = (clientId: string) =>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { onRowWrittenElsewhere } from './otherWindows';
 
 /** Everything kept for a user has this prefix, so two people never share a row. */
 export const prefixOf = (userId: string) => `user.${userId}.`;
@@ -29,6 +30,7 @@ const reloaders: (() => void)[] = [];
 export function createUserStore<State extends object>(
   name: string,
   initial: State,
+  { sharedByWindows = false } = {},
 ): UseBoundStore<StoreApi<State>> {
   const stored = (): State => ({ ...initial, ...JSON.parse(saved.get(name) ?? '{}') });
   const store = create<State>(stored);
@@ -38,7 +40,17 @@ export function createUserStore<State extends object>(
     saved.set(name, text);
     void AsyncStorage.setItem(storePrefixOf(owner) + name, text);
   });
-  reloaders.push(() => store.setState(stored(), true));
+  const reload = () => store.setState(stored(), true);
+  reloaders.push(reload);
+  if (sharedByWindows) {
+    onRowWrittenElsewhere(
+      () => storePrefixOf(owner ?? '') + name,
+      (text) => {
+        saved.set(name, text);
+        reload();
+      },
+    );
+  }
   return store;
 }
 

@@ -34,9 +34,7 @@ function schemaOf({ summary, params, query, body, form, reply }: RouteDeclaratio
 /** Serves every route of the contract, and refuses to start when one has no access rule. */
 export function registerEndpoints(api: FastifyInstance, context: Context, endpoints: Endpoint[]) {
   const unserved = Object.keys(ROUTES).filter((key) => !endpoints.some((one) => one.key === key));
-  if (unserved.length > 0) {
-    console.error(`Routes without an endpoint: ${unserved.length}`);
-  }
+  if (unserved.length > 0) throw new Error(`No endpoint or access rule for ${unserved.join(', ')}`);
   const writes = createLimit(WRITES_PER_MINUTE, 1);
   const { db, clock, settings, sockets, bus } = context;
 

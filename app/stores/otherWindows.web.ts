@@ -1,0 +1,5 @@
+export function onRowWrittenElsewhere(key: () => string, handle: (text: string) => void) {
+  window.addEventListener('storage', (event) => {
+    if (event.key === key()) handle(event.newValue ?? '{}');
+  });
+}
