@@ -23,7 +23,8 @@ export default function Dock({ state, descriptors, navigation, insets }: BottomT
   return (
     <View
       role="navigation"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      // A covered tab measures 0, which would shorten its page and lose the scroll position.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
       className="absolute inset-x-0 bottom-0 items-center px-4"
       style={styles.through}
     >
