@@ -3,18 +3,20 @@ import type { Day } from '../../contract/api/day';
 import type { Shot } from '../support/shots';
 
 const DAY = '**/api/children/*/days/*';
+const PLAIN = { 'accept-encoding': 'identity' };
 const here = { status: 'present', arrivedAt: '08:40', leftAt: null, pickedUpBy: null } as const;
 const blank = { timeline: [], unreadNote: null, unreadAnnouncement: null, overdue: null };
 
 /** The demo's day, put into a state that the demo's hour does not have. */
 const asIf = (change: (day: Day) => Partial<Day>) => async (page: Page) => {
   await page.route(DAY, async (route) => {
-    const day = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...day, ...change(day) } }).catch(() => {});
+    const response = await route.fetch({ headers: { ...route.request().headers(), ...PLAIN } });
+    const day = await response.json();
+    await route.fulfill({ response, json: { ...day, ...change(day) } });
   });
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.reload();
-  await page.getByRole('heading', { level: 2 }).first().waitFor();
+  // The days before today are read last, once today is on screen.
+  await Promise.all([page.waitForResponse(/days\/2025-03-11/), page.reload()]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 };
 
 const napping = (day: Day): Partial<Day> => ({

@@ -24,7 +24,6 @@ import NoChildLinked from '../common/NoChildLinked';
 import type { ScreenProps } from '../common/routing';
 import { useIsWatched } from '../common/useIsWatched';
 import ChildChips from './today/ChildChips';
-import DayAhead from './today/DayAhead';
 import DayStory from './today/DayStory';
 import NeedsYou from './today/NeedsYou';
 import Notices from './today/Notices';
@@ -102,7 +101,6 @@ function ChildDay({ child, date, onDate }: Props) {
             />
           )}
           {day && <DayStory day={day} lookedAt={lookedAt} onChangeDate={onDate} />}
-          {day && <DayAhead day={day} />}
           {!day && !shown.error && <Skeleton />}
         </ScrollView>
       </Swipe>

@@ -21,6 +21,8 @@ type Props = {
   lookedAt?: string;
   /** What a tap on an item does. Without one, the item cannot be tapped. */
   actionOf?: (item: TimelineItem) => (() => void) | undefined;
+  /** Draws only this many items. */
+  limit?: number;
   empty: ReactNode;
 };
 
@@ -48,7 +50,7 @@ function NoteProgress({ note }: { note: ShownNote }) {
 }
 
 /** A day's items, newest first, as siblings for a parent that keeps 12 points between them. */
-export default function Timeline({ day, careOnly, lookedAt, actionOf, empty }: Props) {
+export default function Timeline({ day, careOnly, lookedAt, actionOf, limit, empty }: Props) {
   const format = useFormat();
   const me = useMe();
   const delivered = day.timeline.flatMap((item) => (item.kind === 'note' ? [item.note] : []));
@@ -63,7 +65,7 @@ export default function Timeline({ day, careOnly, lookedAt, actionOf, empty }: P
 
   const isMine = (item: TimelineItem) => item.kind === 'note' && item.note.authorId === me.id;
   const { lineBefore, strays } = newRunOf(items, lookedAt, isMine);
-  return items.map((item, index) => (
+  return items.slice(0, limit).map((item, index) => (
     <Fragment key={item.id}>
       {lookedAt && index === lineBefore && <NewLine lookedAt={lookedAt} />}
       <TimelineRow

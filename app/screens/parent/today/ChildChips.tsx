@@ -1,4 +1,5 @@
 import { dayStateOf } from '@kp/contract/rules/day';
+import { memo } from 'react';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import { useToday } from '../../../i18n';
@@ -27,7 +28,7 @@ function ChildChip({ child, selected }: { child: LinkedChild; selected: boolean 
 }
 
 /** Each child with their live state. One child needs no chips. */
-export default function ChildChips({ chosenId }: { chosenId: string }) {
+function ChildChips({ chosenId }: { chosenId: string }) {
   const t = useTodayWords();
   const { children } = useMe();
   if (children.length < 2) return null;
@@ -39,3 +40,5 @@ export default function ChildChips({ chosenId }: { chosenId: string }) {
     </ChipRow>
   );
 }
+
+export default memo(ChildChips);

@@ -1,6 +1,7 @@
 import type { Day, TimelineItem } from '@kp/contract/api/day';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -12,11 +13,14 @@ import { useTodayWords } from '../../../i18n/words/today';
 import { useIsLive } from '../../../services/socket';
 import Timeline from '../../common/day/Timeline';
 import { share } from '../../common/share';
+import DayAhead from './DayAhead';
 import { dayAsText } from './shareDay';
 
 type Props = { day: Day; lookedAt?: string; onChangeDate: (date: CalendarDate) => void };
 
-/** The timeline under its heading and tools. */
+const FIRST_ROWS = 2;
+
+/** The timeline under its heading and tools, and what follows it. */
 export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
   const t = useTodayWords();
   const format = useFormat();
@@ -24,6 +28,8 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
   const isToday = useToday() === day.date;
   const live = useIsLive();
   const { date, child, lastRecordedDate } = day;
+  // Another child or day shows its top at once. What lies below the screen follows a frame later.
+  const isDrawn = useDeferredValue(child.id + date, '') === child.id + date;
 
   const actionOf = (item: TimelineItem) => {
     if (item.kind === 'note') return () => navigation.navigate('Notes', { childId: child.id });
@@ -66,6 +72,7 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
         day={day}
         lookedAt={isToday ? lookedAt : undefined}
         actionOf={actionOf}
+        limit={isDrawn ? undefined : FIRST_ROWS}
         empty={<EmptyState icon="weather-sunny" title={t(isToday ? 'emptyToday' : 'emptyDay')} />}
       />
       {isToday && lastRecordedDate && (
@@ -76,6 +83,7 @@ export default function DayStory({ day, lookedAt, onChangeDate }: Props) {
           onPress={() => onChangeDate(lastRecordedDate)}
         />
       )}
+      {isDrawn ? <DayAhead day={day} /> : <View className="h-[1200px]" />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import type { Day } from '@kp/contract/api/day';
 import { excerptOf } from '@kp/contract/rules/notes';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import Banner from '../../../components/Banner';
 import { useFormat } from '../../../i18n';
 import { useTodayWords } from '../../../i18n/words/today';
 
 /** What waits for the parent, however old it is. */
-export default function NeedsYou({ day }: { day: Day }) {
+function NeedsYou({ day }: { day: Day }) {
   const t = useTodayWords();
   const format = useFormat();
   const navigation = useNavigation();
@@ -45,3 +46,5 @@ export default function NeedsYou({ day }: { day: Day }) {
     </>
   );
 }
+
+export default memo(NeedsYou);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Linking, View } from 'react-native';
 import Icon, { type IconName } from '../../../components/Icon';
 import { toast } from '../../../components/overlays';
@@ -23,7 +23,7 @@ function Way({ icon, label, onPress }: { icon: IconName; label: string; onPress:
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="min-w-11 grow items-center gap-0.5 rounded-2xl bg-fill px-1.5 py-2"
+      className="min-w-11 grow items-center gap-0.5 rounded-2xl bg-fill px-0.5 py-2"
     >
       <Icon name={icon} size={20} />
       <Text variant="small" tone="ink">
@@ -38,11 +38,7 @@ const call = (phone: string) =>
   Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast(phone));
 
 /** A note, a pick-up or away notice, or a call. */
-export default function TellTeacher({
-  child,
-  date,
-  phone,
-}: Omit<Notice, 'kind'> & { phone?: string }) {
+function TellTeacher({ child, date, phone }: Omit<Notice, 'kind'> & { phone?: string }) {
   const t = useNotesWords();
   const callLabel = useTodayWords()('call');
   const navigation = useNavigation();
@@ -72,3 +68,5 @@ export default function TellTeacher({
     </View>
   );
 }
+
+export default memo(TellTeacher);
