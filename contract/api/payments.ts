@@ -76,7 +76,11 @@ const statementOut = z.object({
 export type Statement = z.infer<typeof statementOut>;
 export type StatementMonth = Statement['months'][number];
 
-const childChargeOut = monthBalanceOut.extend({ id: z.string(), name: z.string() });
+const childChargeOut = monthBalanceOut.extend({
+  id: z.string(),
+  name: z.string(),
+  branchId: z.string(),
+});
 export type ChildCharge = z.infer<typeof childChargeOut>;
 
 const chargeParams = z.object({ id, month });

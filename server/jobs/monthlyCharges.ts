@@ -1,7 +1,7 @@
 import { monthOf, shiftMonth } from '@kp/contract/rules/time';
 import { readMeta, writeMeta } from '../db/helpers';
 import { chunksOf } from '../db/values';
-import { refreshCharges } from '../features/payments/charges';
+import { chargeMonthsSince } from '../features/payments/charges';
 import { transact } from '../live/change';
 import type { Job } from './job';
 
@@ -28,7 +28,7 @@ export const monthlyChargesJob: Job = {
       children.map(({ id }) => id),
       100,
     )) {
-      await transact(context, (change) => refreshCharges(change.db, ids, today, since));
+      await transact(context, (change) => chargeMonthsSince(change.db, ids, today, since));
     }
     await writeMeta(db, CHARGED_MONTH, monthOf(today));
   },

@@ -1,6 +1,12 @@
 import type { MenuWeek } from '@kp/contract/api/menus';
 import type { MenuMeal } from '@kp/contract/rules/menu';
-import { datesFrom, mondayOf, weekdayOf, type CalendarDate } from '@kp/contract/rules/time';
+import {
+  datesFrom,
+  mondayOf,
+  shiftDate,
+  weekdayOf,
+  type CalendarDate,
+} from '@kp/contract/rules/time';
 import type { Db } from '../../db/tables/index';
 import { Problem } from '../../platform/errors';
 
@@ -62,9 +68,12 @@ export async function copyLastWeek(db: Db, branchId: string, date: CalendarDate)
   if (!latest) throw new Problem('menu_none_earlier');
 
   const source = await readWeek(db, branchId, latest.date);
+  const earlier = await readWeek(db, branchId, shiftDate(latest.date, -7));
   const target = await readWeek(db, branchId, date);
   const rows = target.days.flatMap((day, weekday) => {
-    const meals = source.days[weekday]?.meals ?? [];
+    // A holiday in the last week would otherwise leave a gap in this one.
+    const last = source.days[weekday];
+    const meals = (last?.open || last?.meals.length ? last : earlier.days[weekday])?.meals ?? [];
     return day.open && meals.length > 0 ? [{ branchId, date: day.date, meals }] : [];
   });
   const copied = rows.length

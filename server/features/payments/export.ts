@@ -30,7 +30,7 @@ const DIALECTS = {
 
 /** An apostrophe keeps text from running as a formula, also where another separator splits the cell. */
 export const textCell = (text: string) =>
-  `"${text.replace(/(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g, "$1'").replace(/"/g, '""')}"`;
+  `"${text.replace(/(?<=^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g, "'").replace(/"/g, '""')}"`;
 
 export async function exportCharges(
   db: Db,

@@ -33,7 +33,7 @@ function MonthTotals({ month, branchId }: Pick<ChargeFilter, 'month' | 'branchId
       title={isSettled ? t('settled') : t('unpaidTotal', { amount: format.money(data.remainder) })}
       subtitle={isSettled ? undefined : t('owing', { count: data.unpaidCount })}
       figures={[
-        { icon: 'receipt', label: t('charged'), value: format.money(data.due) },
+        { icon: 'file-document-outline', label: t('charged'), value: format.money(data.due) },
         { icon: 'check-circle', label: t('paid'), value: format.money(data.paid) },
       ]}
     />
@@ -47,7 +47,7 @@ export default function ChargesScreen() {
   const navigation = useNavigation();
   const offline = useOffline();
   const search = useListSearch();
-  const { branchId, filter: branchFilter } = useBranches();
+  const { branchId, filter: branchFilter, nameOf } = useBranches();
   const [month, setMonth] = useState(monthOf(useToday()));
   const [show, setShow] = useState<ChargeFilter['show']>('all');
   const [picking, setPicking] = useState(false);
@@ -105,6 +105,7 @@ export default function ChargesScreen() {
         }
         columns={[
           { title: words('child'), text: (charge) => charge.name },
+          { title: words('branch'), text: (charge) => nameOf(charge.branchId) },
           { title: t('charged'), text: (charge) => format.money(charge.due), phone: 'hidden' },
           { title: t('paid'), text: (charge) => format.money(charge.paid), phone: 'hidden' },
           {

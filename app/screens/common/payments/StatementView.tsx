@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import HeroCard from '../../../components/HeroCard';
-import SectionHeading from '../../../components/SectionHeading';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../i18n';
 import { usePaymentWords } from '../../../i18n/words/payments';
@@ -34,9 +33,10 @@ export default function StatementView({
       />
       {years.map((year) => (
         <View key={year.year} className="gap-3">
-          <SectionHeading title={year.year} />
           <Card hue="gray">
-            <Text variant="label">{t('yearTotal', { year: year.year })}</Text>
+            <Text variant="subheading" level={2}>
+              {t('yearTotal', { year: year.year })}
+            </Text>
             <SumLines {...year} />
           </Card>
           {months
