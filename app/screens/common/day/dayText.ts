@@ -78,7 +78,14 @@ export function describeDay(day: Day, today: CalendarDate, format: Format) {
       label: t('meals'),
       value: meals ? t('eatenOf', { eaten: formatHalves(eatenHalves), offered: meals }) : '',
     },
-    { icon: CARE_ICONS.sleep, label: t('sleep'), value: shortSleep || duration || '' },
+    {
+      icon: CARE_ICONS.sleep,
+      label: t('sleep'),
+      value:
+        state.name === 'asleep'
+          ? format.capitalise(t('asleepShort'))
+          : shortSleep || duration || '',
+    },
     {
       icon: MOOD_ICONS[mood ?? 'calm'],
       label: t('mood'),
