@@ -20,8 +20,8 @@ export const CARE_TERMS: Record<Term, Record<Language, string>> = {
   sad: { az: 'Kefsiz', en: 'Sad', ru: 'Грустное' },
   upset: { az: 'Narahat', en: 'Upset', ru: 'Плохое' },
   toilet: { az: 'Tualet', en: 'Toilet', ru: 'Туалет' },
-  wet: { az: 'Yaş bez', en: 'Wet', ru: 'Мокрый' },
-  soiled: { az: 'Çirkli bez', en: 'Soiled', ru: 'Грязный' },
+  wet: { az: 'Yaş', en: 'Wet', ru: 'Мокрый' },
+  soiled: { az: 'Çirkli', en: 'Soiled', ru: 'Грязный' },
   potty: { az: 'Qarşok', en: 'Potty', ru: 'Горшок' },
   accident: { az: 'Çatdırmadı', en: 'Accident', ru: 'Не успели' },
 };

@@ -99,7 +99,8 @@ export function entriesOfRound(
       mood: { mood: value },
       toilet: { kind: value },
     };
-    const old = child.entries.find(({ id }) => id === round.picks[child.id]?.replaces);
+    const recorded = recordedIn(round, child, nowMs);
+    const old = recorded?.id === round.picks[child.id]?.replaces ? recorded : undefined;
     // A changed portion keeps the meal's own time and comment.
     const kept = old ? { at: old.at, note: note || old.note, replaces: [old.id] } : { at, note };
     return [{ childId: child.id, type, detail: detail[type], ...kept } as NewCareEntry];

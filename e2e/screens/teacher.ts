@@ -12,8 +12,10 @@ async function aylinsDay(api: Api) {
 
 const press = (name: RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
 
+const loaded = (page: Page) => page.getByText('Aylin Əliyeva').first().waitFor();
+
 export default [
-  { name: 'roster', as: 'teacher', path: '/groups' },
+  { name: 'roster', as: 'teacher', path: '/groups', prepare: loaded },
   { name: 'roster-admin', as: 'admin', path: '/roster' },
   { name: 'check-out', as: 'teacher', path: '/groups', prepare: press(/^(Out|Getdi|Уход): /) },
   {
@@ -25,9 +27,9 @@ export default [
       await page.getByRole('radio').nth(5).click();
     },
   },
-  { name: 'mood', as: 'teacher', path: inGroup('care/mood') },
-  { name: 'toilet', as: 'teacher', path: inGroup('care/toilet') },
-  { name: 'naps', as: 'teacher', path: inGroup('naps') },
+  { name: 'mood', as: 'teacher', path: inGroup('care/mood'), prepare: loaded },
+  { name: 'toilet', as: 'teacher', path: inGroup('care/toilet'), prepare: loaded },
+  { name: 'naps', as: 'teacher', path: inGroup('naps'), prepare: loaded },
   { name: 'child', as: 'teacher', path: aylinsDay },
   { name: 'times', as: 'teacher', path: aylinsDay, prepare: press(/^(Times and|Vaxt və|Время и)/) },
   { name: 'correction', as: 'teacher', path: aylinsDay, prepare: press(/Lunch|Nahar|Обед/) },

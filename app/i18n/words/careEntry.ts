@@ -38,7 +38,7 @@ export const useCareEntryWords = defineWords('careEntry', {
     startFor_one: 'Start nap for {{count}} child',
     startFor_other: 'Start nap for {{count}} children',
     started: 'Nap timer started',
-    wake: 'Awake',
+    wake: 'Woke up',
     endNaps: 'End the naps',
     wakeAll: 'Everyone is awake ({{total}})',
     woken: 'Nap saved',

@@ -1,5 +1,6 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
 import { fullName } from '@kp/contract/rules/names';
+import { formatRelation } from '@kp/contract/rules/relations';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useState } from 'react';
 import Avatar from '../../../components/Avatar';
@@ -7,7 +8,7 @@ import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
-import { localNow } from '../../../i18n';
+import { localNow, useLanguage } from '../../../i18n';
 import { useRosterWords } from '../../../i18n/words/roster';
 import { NOTE_ICONS } from '../../common/notes/noteText';
 import AttendanceSheet from './AttendanceSheet';
@@ -22,6 +23,7 @@ type Props = {
 
 export default function CheckOutSheet({ child, date, onPickUp, onClose }: Props) {
   const t = useRosterWords();
+  const language = useLanguage();
   const [seen] = useState(child);
   const [typedAt, setTypedAt] = useState<string>();
   if (typedAt) {
@@ -55,12 +57,12 @@ export default function CheckOutSheet({ child, date, onPickUp, onClose }: Props)
             {pickup.text ? <Text variant="caption">{pickup.text}</Text> : null}
           </Row>
         ) : null}
-        {parents.map(({ name }, index) => (
+        {parents.map(({ name, relation }, index) => (
           <Row
             key={index}
             leading={<Avatar name={name} />}
             title={name}
-            subtitle={t('parent')}
+            subtitle={formatRelation(relation, language)}
             onPress={leaveWith(name)}
           />
         ))}

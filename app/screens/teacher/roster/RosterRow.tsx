@@ -40,9 +40,7 @@ export default memo(function RosterRow({
           label={dotted(t('pickupBy', { person: pickup.person ?? '' }), pickup.time)}
         />
       )}
-      {unreadNotes > 0 && (
-        <Pill hue="amber" icon={NOTE_ICONS.text} label={t('unread', { count: unreadNotes })} />
-      )}
+      {unreadNotes > 0 && <Pill hue="amber" icon={NOTE_ICONS.text} label={t('unread')} />}
     </Row>
   );
 });
