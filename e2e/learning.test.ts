@@ -1,6 +1,10 @@
 import { expect, expectAccessible, shown, test } from './support/fixtures';
 
-test('12: homework due yesterday is overdue until it is done and confirmed', async ({ openAs, apiAs, newFamily }) => {
+test('12: homework due yesterday is overdue until it is done and confirmed', async ({
+  openAs,
+  apiAs,
+  newFamily,
+}) => {
   const family = await newFamily();
   const groupId = (await apiAs('teacher')).me.groups[0].id;
   const parent = await openAs(family, { path: '/homework' });
@@ -27,14 +31,23 @@ test('12: homework due yesterday is overdue until it is done and confirmed', asy
   await expectAccessible(teacher);
 });
 
-test('one grade is not enough data, and a second draws the chart', async ({ openAs, apiAs, newFamily }) => {
+test('one grade is not enough data, and a second draws the chart', async ({
+  openAs,
+  apiAs,
+  newFamily,
+}) => {
   const family = await newFamily();
   const groupId = (await apiAs('teacher')).me.groups[0].id;
   const parent = await openAs(family, { path: '/grades' });
   const teacher = await openAs('teacher', { path: `/groups/${groupId}/grades` });
   async function grade(value) {
-    await teacher.getByRole('radiogroup', { name: family.firstName }).getByRole('radio', { name: value }).click();
-    await teacher.getByRole('textbox', { name: `Comment: ${family.firstName}` }).fill(`Worth ${value}`);
+    await teacher
+      .getByRole('radiogroup', { name: family.firstName })
+      .getByRole('radio', { name: value })
+      .click();
+    await teacher
+      .getByRole('textbox', { name: `Comment: ${family.firstName}` })
+      .fill(`Worth ${value}`);
     await teacher.getByRole('button', { name: 'Save grades' }).click();
   }
 
@@ -43,7 +56,9 @@ test('one grade is not enough data, and a second draws the chart', async ({ open
   await expect(shown(parent, 'Not enough data')).toBeVisible();
   await teacher.getByRole('textbox', { name: 'Date', exact: true }).fill('10.03.2025');
   await grade('3');
-  await expect(parent.getByRole('img', { name: 'Grades over time: 3, 5' }).locator('svg').first()).toBeVisible();
+  await expect(
+    parent.getByRole('img', { name: 'Grades over time: 3, 5' }).locator('svg').first(),
+  ).toBeVisible();
   await expect(shown(parent, 'Worth 3')).toBeVisible();
   await expectAccessible(parent);
   await expectAccessible(teacher);

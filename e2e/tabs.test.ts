@@ -1,6 +1,10 @@
 import { expect, readyForOffline, shown, test } from './support/fixtures';
 
-test('notes written offline in two tabs both outlive a restart', async ({ openAs, apiAs, newFamily }) => {
+test('notes written offline in two tabs both outlive a restart', async ({
+  openAs,
+  apiAs,
+  newFamily,
+}) => {
   const family = await newFamily();
   const path = `/notes?childId=${family.childId}`;
   const first = await openAs(family, { path });
@@ -8,7 +12,10 @@ test('notes written offline in two tabs both outlive a restart', async ({ openAs
   await second.goto(path);
   await Promise.all([first, second].map(readyForOffline));
   await first.context().setOffline(true);
-  for (const [page, text] of [[first, 'From one tab'], [second, 'From another']]) {
+  for (const [page, text] of [
+    [first, 'From one tab'],
+    [second, 'From another'],
+  ]) {
     await page.getByLabel('Write a note').fill(text);
     await page.getByRole('button', { name: 'Send' }).click();
     await expect(shown(page, text)).toBeVisible();

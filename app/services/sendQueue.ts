@@ -35,7 +35,11 @@ export function createSendQueue<Payload>(
 ) {
   type Item = Queued<Payload>;
   // Shared, or a second tab would write its own queue over what the first has not sent yet.
-  const useQueue = createUserStore<{ items: Item[] }>(`queue.${name}`, { items: [] }, { sharedByWindows: true });
+  const useQueue = createUserStore<{ items: Item[] }>(
+    `queue.${name}`,
+    { items: [] },
+    { sharedByWindows: true },
+  );
   const items = () => useQueue.getState().items;
   const waiting = () => items().filter((item) => item.status === 'waiting');
   const discard = (clientId: string) =>

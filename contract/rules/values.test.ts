@@ -5,7 +5,16 @@ import { normaliseLogin } from './login';
 import { formatMoney, fromQepik, readTypedMoney, toQepik } from './money';
 import { compareNames } from './names';
 import { foldForSearch, searchWords } from './search';
-import { lastDayOf, mondayOf, readTypedDate, readTypedTime, shiftDate, shiftMonth, toInstant, toLocal } from './time';
+import {
+  lastDayOf,
+  mondayOf,
+  readTypedDate,
+  readTypedTime,
+  shiftDate,
+  shiftMonth,
+  toInstant,
+  toLocal,
+} from './time';
 
 const SEEDED = { seed: 20250310 };
 
@@ -22,8 +31,9 @@ describe('time', () => {
     expect(lastDayOf('2024-02')).toBe('2024-02-29');
   });
 
-  test.each(['03.04.2022', '3/4/22', '3-4-2022', ' 2022-04-03 ', '2022.4.3'])('%s is 3 April', (typed) =>
-    expect(readTypedDate(typed)).toBe('2022-04-03'),
+  test.each(['03.04.2022', '3/4/22', '3-4-2022', ' 2022-04-03 ', '2022.4.3'])(
+    '%s is 3 April',
+    (typed) => expect(readTypedDate(typed)).toBe('2022-04-03'),
   );
 
   test.each(['31.02.2022', '04.13.2022', '3.4', '3.4.202', 'soon'])('%s is no date', (typed) =>
@@ -31,7 +41,9 @@ describe('time', () => {
   );
 
   test('clock times are read as typed', () => {
-    expect(['8:40', '08.40', '8 40', '840', '0840'].map(readTypedTime)).toEqual(Array(5).fill('08:40'));
+    expect(['8:40', '08.40', '8 40', '840', '0840'].map(readTypedTime)).toEqual(
+      Array(5).fill('08:40'),
+    );
     expect(['8', '13', '1305'].map(readTypedTime)).toEqual(['08:00', '13:00', '13:05']);
     expect(['24:00', '8:60', '8:4', '', 'noon'].map(readTypedTime)).toEqual(Array(5).fill(null));
   });

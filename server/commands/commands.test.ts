@@ -29,7 +29,9 @@ test('serve issues the first password once, and reset-password issues another', 
     expect(await run(args, env)).toEqual({ code: 1, output: expect.stringContaining('real data') });
   }
   const PORT = new URL(second.url).port;
-  expect((await run(['serve'], { ...env, PORT })).output).toMatch(/^Port \d+ is already in use.*\n$/);
+  expect((await run(['serve'], { ...env, PORT })).output).toMatch(
+    /^Port \d+ is already in use.*\n$/,
+  );
 });
 
 test('the demo keeps what people did across restarts, until it is reset', async () => {
@@ -47,7 +49,10 @@ test('the demo keeps what people did across restarts, until it is reset', async 
   expect(script.headers.get('content-encoding')).toMatch(/br|gzip/);
   await first.stop();
   expect(first.output).not.toMatch(new RegExp(`${parent.token}|Written by hand`));
-  expect(await run(['serve'], env)).toEqual({ code: 1, output: expect.stringContaining('demo data') });
+  expect(await run(['serve'], env)).toEqual({
+    code: 1,
+    output: expect.stringContaining('demo data'),
+  });
 
   const later = await start(['demo'], { ...env, DEMO_NOW: '2025-03-20T09:00:00Z' });
   const kept = await httpClient(later.url, parent.token).get(notes);
@@ -55,7 +60,9 @@ test('the demo keeps what people did across restarts, until it is reset', async 
   await later.stop();
 
   const fresh = await start(['demo', '--reset'], env);
-  expect(JSON.stringify((await (await fresh.signIn('parent2')).get(notes)).body)).not.toContain('by hand');
+  expect(JSON.stringify((await (await fresh.signIn('parent2')).get(notes)).body)).not.toContain(
+    'by hand',
+  );
 });
 
 test.each([
@@ -64,7 +71,10 @@ test.each([
   [{ DATABASE_URL: 'mysql://127.0.0.1/x' }, 'DATABASE_URL must be'],
   [{ DEMO_NOW: 'tomorrow' }, 'DEMO_NOW must be'],
 ])('the setting %o gets one clear line', async (setting, start) => {
-  const { code, output } = await run(['demo'], { ...(await emptyData({ postgres: false })), ...setting });
+  const { code, output } = await run(['demo'], {
+    ...(await emptyData({ postgres: false })),
+    ...setting,
+  });
   expect(code).toBe(1);
   expect(output).toMatch(new RegExp(`^${start}.*\n$`));
 });
@@ -74,8 +84,13 @@ test('a database from a newer version is refused untouched', async () => {
   await (await start(['serve'], env)).stop();
   const path = join(env.DATA_DIR, 'kindergarten.sqlite');
   const file = new Database(path);
-  file.exec(`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00.000Z')`).close();
+  file
+    .exec(`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00.000Z')`)
+    .close();
   const before = readFileSync(path);
-  expect(await run(['serve'], env)).toEqual({ code: 1, output: expect.stringContaining('newer version') });
+  expect(await run(['serve'], env)).toEqual({
+    code: 1,
+    output: expect.stringContaining('newer version'),
+  });
   expect(readFileSync(path).equals(before)).toBe(true);
 });

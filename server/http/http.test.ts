@@ -16,7 +16,10 @@ test.each([
   ['an oversized body', JSON.stringify({ login: 'x'.repeat(2e6) }), JSON_TYPE, 413, 'too_large'],
 ])('%s is refused with a code', async (_name, payload, headers, status, code) => {
   const { as } = await startServer();
-  expect(await as.guest.post('/auth/login', payload, headers)).toMatchObject({ status, body: { code } });
+  expect(await as.guest.post('/auth/login', payload, headers)).toMatchObject({
+    status,
+    body: { code },
+  });
 });
 
 test('every reply carries the institution’s clock and is kept out of caches', async () => {
@@ -61,11 +64,18 @@ test('a socket opens only for a full sign-in', async () => {
 test('events about a child reach exactly those who may see the child', async () => {
   const { as, ids, connect } = await startServer();
   const { guest: _guest, disabled: _disabled, newcomer: _newcomer, ...callers } = as;
-  const sockets = await Promise.all(Object.entries(callers).map(async ([name, client]) => [name, await connect(client)]));
-  await as.teacher.put(`/children/${ids.child}/attendance/${TODAY}`, { status: 'present', arrivedAt: '08:40' });
+  const sockets = await Promise.all(
+    Object.entries(callers).map(async ([name, client]) => [name, await connect(client)]),
+  );
+  await as.teacher.put(`/children/${ids.child}/attendance/${TODAY}`, {
+    status: 'present',
+    arrivedAt: '08:40',
+  });
   await as.teacher.post('/care-entries', {
     clientId: randomUUID(),
-    entries: [{ childId: ids.child, type: 'mood', at: `${TODAY}T06:00:00Z`, detail: { mood: 'happy' } }],
+    entries: [
+      { childId: ids.child, type: 'mood', at: `${TODAY}T06:00:00Z`, detail: { mood: 'happy' } },
+    ],
   });
 
   const heard = {};
@@ -75,7 +85,14 @@ test('events about a child reach exactly those who may see the child', async () 
   }
   const staff = ['attendance.changed', 'day.changed'];
   const family = [...staff, 'notification.new'];
-  expect(heard).toEqual({ parent: family, coParent: family, teacher: staff, coTeacher: staff, admin: staff, branchAdmin: staff });
+  expect(heard).toEqual({
+    parent: family,
+    coParent: family,
+    teacher: staff,
+    coTeacher: staff,
+    admin: staff,
+    branchAdmin: staff,
+  });
 });
 
 test('a sign-in ended by a command loses its socket at the next sweep', async () => {
@@ -90,8 +107,14 @@ test('a sign-in ended by a command loses its socket at the next sweep', async ()
 test('a fault is logged without the values that its message quotes', () => {
   const printed = vi.spyOn(console, 'error').mockImplementation(() => {});
   vi.stubEnv('LOG_ERROR_MESSAGES', '');
-  onTestFinished(() => { printed.mockRestore(); vi.unstubAllEnvs(); });
-  logFault('POST /children', Object.assign(new Error('Key (firstName)=(Aylin)'), { code: '23505' }));
+  onTestFinished(() => {
+    printed.mockRestore();
+    vi.unstubAllEnvs();
+  });
+  logFault(
+    'POST /children',
+    Object.assign(new Error('Key (firstName)=(Aylin)'), { code: '23505' }),
+  );
   expect(printed.mock.lastCall[0]).toContain('23505');
   expect(printed.mock.lastCall[0]).not.toContain('Aylin');
 });

@@ -29,7 +29,8 @@ export async function emptyData({ postgres = Boolean(POSTGRES_URL) } = {}) {
 function launch(args, env, { command = COMMAND, cwd = PACKAGE_ROOT } = {}) {
   const child = spawn(process.execPath, [command, ...args], { cwd, env: { PORT: '0', ...env } });
   const launched = { output: '', exited: once(child, 'close') };
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (launched.output += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => (launched.output += text));
   const stop = (signal = 'SIGTERM') => child.kill(signal) && launched.exited;
   onTestFinished(() => stop('SIGKILL'));
   return Object.assign(launched, { child, stop });
@@ -46,7 +47,10 @@ export function httpClient(url, token?) {
     const isJson = body && !(body instanceof FormData);
     const reply = await fetch(`${url}/api${path}`, {
       method,
-      headers: { authorization: `Bearer ${token}`, ...(isJson && { 'content-type': 'application/json' }) },
+      headers: {
+        authorization: `Bearer ${token}`,
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
       body: isJson ? JSON.stringify(body) : body,
     });
     const bytes = Buffer.from(await reply.arrayBuffer());

@@ -19,7 +19,11 @@ function SubjectEditor({ record, onClose }: EditorProps<Subject>) {
       schema={subjectFields}
       defaults={{ name: record?.name ?? {}, active: record?.active ?? true }}
       onClose={onClose}
-      onSave={(body) => (record ? change.mutateAsync({ params: { id: record.id }, body }) : create.mutateAsync({ body }))}
+      onSave={(body) =>
+        record
+          ? change.mutateAsync({ params: { id: record.id }, body })
+          : create.mutateAsync({ body })
+      }
     >
       {(form) => (
         <>

@@ -15,7 +15,9 @@ function Subjects({ childId }: { childId: string }) {
   const navigation = useNavigation();
   const list = useChildSubjects(childId);
   if (list.data?.length === 0) {
-    return <EmptyState icon="chart-line" hue="violet" title={t('noGrades')} text={t('noGradesText')} />;
+    return (
+      <EmptyState icon="chart-line" hue="violet" title={t('noGrades')} text={t('noGradesText')} />
+    );
   }
   return (
     <QueryView query={list}>

@@ -20,7 +20,8 @@ function Tasks({ childId, tab }: { childId: string; tab: HomeworkTab }) {
   const navigation = useNavigation();
   const lookOf = useStateLook();
   const list = useChildHomework(childId, tab);
-  if (list.data?.length === 0) return <EmptyState icon="book-open-variant" hue="blue" title={t(`${tab}Empty`)} />;
+  if (list.data?.length === 0)
+    return <EmptyState icon="book-open-variant" hue="blue" title={t(`${tab}Empty`)} />;
   return (
     <QueryView query={list}>
       {(tasks) => (

@@ -24,7 +24,15 @@ function Trend({ grades }: { grades: Grade[] }) {
   const t = useLearningWords();
   const points = chartPoints(grades);
   const { value: Chart, failed, retry } = useLoaded(points ? loadChart : undefined);
-  if (!points) return <Banner icon="chart-line" hue="violet" title={t('notEnoughData')} text={t('notEnoughDataText')} />;
+  if (!points)
+    return (
+      <Banner
+        icon="chart-line"
+        hue="violet"
+        title={t('notEnoughData')}
+        text={t('notEnoughDataText')}
+      />
+    );
   if (failed) return <ErrorState onRetry={retry} />;
   return <Card>{Chart ? <Chart points={points} /> : <Skeleton rows={3} />}</Card>;
 }

@@ -44,11 +44,19 @@ function Marksheet({ groupId, subjectId, date, marks, errorOf, onChange, onPickD
           {gradedDates.length > 0 && (
             <ChipRow radioLabel={t('gradedDays')}>
               {gradedDates.map((day) => (
-                <Chip key={day} role="radio" label={format.day(day)} selected={day === date} onPress={() => onPickDate(day)} />
+                <Chip
+                  key={day}
+                  role="radio"
+                  label={format.day(day)}
+                  selected={day === date}
+                  onPress={() => onPickDate(day)}
+                />
               ))}
             </ChipRow>
           )}
-          {children.length === 0 && <EmptyState icon="account-group" hue="violet" title={t('noChildren')} />}
+          {children.length === 0 && (
+            <EmptyState icon="account-group" hue="violet" title={t('noChildren')} />
+          )}
           {children.map(({ id, value, comment, ...child }) => (
             <GradeRow
               key={id}
@@ -73,7 +81,9 @@ export default function GroupGradesScreen({ route }: ScreenProps<'GroupGrades'>)
   const group = useMe().groups.find(({ id }) => id === groupId);
   const subjects = useSubjects();
   const save = useSaveGrades();
-  const options = (subjects.data ?? []).filter(({ active }) => active).map(({ id, name }) => ({ value: id, label: format.text(name) }));
+  const options = (subjects.data ?? [])
+    .filter(({ active }) => active)
+    .map(({ id, name }) => ({ value: id, label: format.text(name) }));
   const [chosenId, setChosenId] = useState<string>();
   const subjectId = chosenId ?? options[0]?.value;
   const [date, setDate] = useState<string>(useToday());
@@ -86,37 +96,61 @@ export default function GroupGradesScreen({ route }: ScreenProps<'GroupGrades'>)
     setMarks({});
     leave();
   }
-  usePreventRemove(entries.length > 0, ({ data }) => leaveSheet(() => navigation.dispatch(data.action)));
+  usePreventRemove(entries.length > 0, ({ data }) =>
+    leaveSheet(() => navigation.dispatch(data.action)),
+  );
 
   function handleSave() {
     const onSuccess = () => {
       setMarks({});
       toast(t('gradesSaved'));
     };
-    if (subjectId) save.mutate({ body: { subjectId, date, entries } }, { ...toastFailure, onSuccess });
+    if (subjectId)
+      save.mutate({ body: { subjectId, date, entries } }, { ...toastFailure, onSuccess });
   }
 
   const errors = save.error?.fields;
   return (
-    <Page footer={<Button label={t('saveGrades')} busy={save.isPending} disabled={offline || entries.length === 0} onPress={handleSave} />}>
+    <Page
+      footer={
+        <Button
+          label={t('saveGrades')}
+          busy={save.isPending}
+          disabled={offline || entries.length === 0}
+          onPress={handleSave}
+        />
+      }
+    >
       <PageHeader title={t('grades')} eyebrow={group?.name} onBack={useBack()} />
       <QueryView query={subjects}>
         {() =>
           subjectId ? (
             <>
-              <SelectField label={t('subject')} options={options} value={subjectId} onChange={(id) => leaveSheet(() => setChosenId(id))} />
+              <SelectField
+                label={t('subject')}
+                options={options}
+                value={subjectId}
+                onChange={(id) => leaveSheet(() => setChosenId(id))}
+              />
               <DateField label={t('date')} value={date} error={errors?.date} onChange={setDate} />
               {isCalendarDate(date) && (
                 <Marksheet
                   {...{ groupId, subjectId, date, marks }}
-                  errorOf={(childId) => errors?.[`entries.${Object.keys(marks).indexOf(childId)}.comment`]}
+                  errorOf={(childId) =>
+                    errors?.[`entries.${Object.keys(marks).indexOf(childId)}.comment`]
+                  }
                   onChange={setMarks}
                   onPickDate={(day) => leaveSheet(() => setDate(day))}
                 />
               )}
             </>
           ) : (
-            <EmptyState icon="chart-line" hue="violet" title={t('noSubjects')} text={t('noSubjectsText')} />
+            <EmptyState
+              icon="chart-line"
+              hue="violet"
+              title={t('noSubjects')}
+              text={t('noSubjectsText')}
+            />
           )
         }
       </QueryView>

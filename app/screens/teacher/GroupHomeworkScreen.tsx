@@ -33,13 +33,33 @@ export default function GroupHomeworkScreen({ route }: ScreenProps<'GroupHomewor
     <Page
       scroll={false}
       header={<PageHeader title={t('homework')} eyebrow={group?.name} onBack={useBack()} />}
-      footer={<Button icon="plus" label={t('newTask')} disabled={offline} onPress={() => setClientId(randomUUID())} />}
+      footer={
+        <Button
+          icon="plus"
+          label={t('newTask')}
+          disabled={offline}
+          onPress={() => setClientId(randomUUID())}
+        />
+      }
     >
       <PagedList
         query={list}
-        empty={<EmptyState icon="book-open-variant" hue="blue" title={t('noTasks')} text={t('noTasksText')} />}
+        empty={
+          <EmptyState
+            icon="book-open-variant"
+            hue="blue"
+            title={t('noTasks')}
+            text={t('noTasksText')}
+          />
+        }
         renderItem={({ id, title, dueDate, given, doneAtHome, confirmed }) => (
-          <Row icon="book-open-variant" hue="blue" title={title} subtitle={t('due', { day: format.relativeDay(dueDate) })} onPress={() => open(id)}>
+          <Row
+            icon="book-open-variant"
+            hue="blue"
+            title={title}
+            subtitle={t('due', { day: format.relativeDay(dueDate) })}
+            onPress={() => open(id)}
+          >
             <Pill hue="gray" label={t('doneOf', { done: doneAtHome + confirmed, given })} />
             {doneAtHome > 0 && <Pill hue="amber" label={t('toConfirm', { total: doneAtHome })} />}
           </Row>
@@ -48,7 +68,9 @@ export default function GroupHomeworkScreen({ route }: ScreenProps<'GroupHomewor
       {clientId && (
         <TaskForm
           onClose={() => setClientId(undefined)}
-          onSave={async (values) => open((await create.mutateAsync({ body: { ...values, groupId, clientId } })).id)}
+          onSave={async (values) =>
+            open((await create.mutateAsync({ body: { ...values, groupId, clientId } })).id)
+          }
         />
       )}
     </Page>

@@ -47,7 +47,9 @@ function Progress({ task }: { task: HomeworkDetail }) {
             onPress={() => setState.mutate({ params, body }, toastFailure)}
           />
         );
-        return <Row key={childId} icon={icon} hue={hue} title={name} subtitle={label} action={button} />;
+        return (
+          <Row key={childId} icon={icon} hue={hue} title={name} subtitle={label} action={button} />
+        );
       })}
     </RowGroup>
   );
@@ -65,8 +67,13 @@ export default function HomeworkProgressScreen({ route }: ScreenProps<'HomeworkP
   const done = query.data?.statuses.filter(({ state }) => DONE_STATES.includes(state)).length ?? 0;
 
   async function handleRemove() {
-    const question = { title: t('removeTask'), message: t('removeTaskText'), confirmLabel: t('remove') };
-    if (await confirm({ ...question, danger: true })) remove.mutate({ params }, { ...toastFailure, onSuccess: () => back?.() });
+    const question = {
+      title: t('removeTask'),
+      message: t('removeTaskText'),
+      confirmLabel: t('remove'),
+    };
+    if (await confirm({ ...question, danger: true }))
+      remove.mutate({ params }, { ...toastFailure, onSuccess: () => back?.() });
   }
 
   return (
@@ -74,17 +81,40 @@ export default function HomeworkProgressScreen({ route }: ScreenProps<'HomeworkP
       <PageHeader
         title={t('homework')}
         onBack={back}
-        right={<IconButton icon="pencil" label={t('editTask')} disabled={offline || !query.data} onPress={() => setEditing(true)} />}
+        right={
+          <IconButton
+            icon="pencil"
+            label={t('editTask')}
+            disabled={offline || !query.data}
+            onPress={() => setEditing(true)}
+          />
+        }
       />
       <QueryView query={query}>
         {(task) => (
           <>
             <TaskText task={task} />
             <AttachmentEditor task={task} />
-            <SectionHeading title={t('children')} right={<Pill hue="blue" label={t('doneOf', { done, given: task.statuses.length })} />} />
+            <SectionHeading
+              title={t('children')}
+              right={<Pill hue="blue" label={t('doneOf', { done, given: task.statuses.length })} />}
+            />
             <Progress task={task} />
-            {done === 0 && <Button variant="danger" label={t('removeTask')} disabled={offline} onPress={handleRemove} />}
-            {editing && <TaskForm task={task} onClose={() => setEditing(false)} onSave={(body) => change.mutateAsync({ params, body })} />}
+            {done === 0 && (
+              <Button
+                variant="danger"
+                label={t('removeTask')}
+                disabled={offline}
+                onPress={handleRemove}
+              />
+            )}
+            {editing && (
+              <TaskForm
+                task={task}
+                onClose={() => setEditing(false)}
+                onSave={(body) => change.mutateAsync({ params, body })}
+              />
+            )}
           </>
         )}
       </QueryView>

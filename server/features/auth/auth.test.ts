@@ -9,7 +9,8 @@ async function start() {
   const { guest } = server.as;
   return {
     ...server,
-    login: (login, password = PASSWORD, more = {}) => guest.post('/auth/login', { login, password, ...more }),
+    login: (login, password = PASSWORD, more = {}) =>
+      guest.post('/auth/login', { login, password, ...more }),
     refresh: ({ refreshToken }) => guest.post('/auth/refresh', { refreshToken }),
     using: ({ accessToken }) => clientOf(server.app, accessToken),
   };
@@ -19,16 +20,23 @@ test('signing in gives tokens and the profile, whatever the login’s case', asy
   const { login, ids, db } = await start();
   const { status, body } = await login(' PARENT ');
   expect(status).toBe(200);
-  expect(body).toMatchObject({ role: 'parent', mustChangePassword: false, children: [{ id: ids.child }] });
+  expect(body).toMatchObject({
+    role: 'parent',
+    mustChangePassword: false,
+    children: [{ id: ids.child }],
+  });
   const stored = JSON.stringify(await db.selectFrom('tokens').selectAll().execute());
   expect(stored).not.toContain(body.accessToken);
   expect(stored).not.toContain(body.refreshToken);
-  expect((await db.selectFrom('users').selectAll().executeTakeFirst()).passwordHash).toMatch(/^\$argon2id\$/);
+  expect((await db.selectFrom('users').selectAll().executeTakeFirst()).passwordHash).toMatch(
+    /^\$argon2id\$/,
+  );
 });
 
 test('a wrong password and an unknown login get the same translated refusal', async () => {
   const { as } = await start();
-  const attempt = (login) => as.guest.post('/auth/login', { login, password: 'nope' }, { 'accept-language': 'ru' });
+  const attempt = (login) =>
+    as.guest.post('/auth/login', { login, password: 'nope' }, { 'accept-language': 'ru' });
   const [known, unknown] = [await attempt('parent'), await attempt('nobody')];
   expect(known).toMatchObject({ status: 401, body: { message: 'Неверный логин или пароль.' } });
   expect(unknown.body).toEqual(known.body);
@@ -40,7 +48,9 @@ test('an issued password opens only the account until it is changed', async () =
   const change = (newPassword, currentPassword = PASSWORD) =>
     using(first).post('/auth/change-password', { currentPassword, newPassword });
   expect((await using(first).get('/notifications')).body.code).toBe('password_change_required');
-  expect((await change('short')).body.fields).toEqual({ newPassword: 'Use at least 8 characters.' });
+  expect((await change('short')).body.fields).toEqual({
+    newPassword: 'Use at least 8 characters.',
+  });
   expect((await change(PASSWORD)).body.code).toBe('password_unchanged');
   expect((await change('my own password', 'guess')).body.code).toBe('current_password_wrong');
 
@@ -75,7 +85,10 @@ test('a refresh token works until its successor is first used', async () => {
 
 test('a browser keeps one HttpOnly cookie per person, and never sees the refresh token', async () => {
   const { login, as, ids } = await start();
-  const replies = [await login('parent', PASSWORD, { useCookie: true }), await login('teacher', PASSWORD, { useCookie: true })];
+  const replies = [
+    await login('parent', PASSWORD, { useCookie: true }),
+    await login('teacher', PASSWORD, { useCookie: true }),
+  ];
   const cookies = replies.map(({ headers }) => headers['set-cookie']);
   expect(cookies[0]).toMatch(/HttpOnly.*SameSite=Strict/);
   const cookie = cookies.map((one) => one.split(';')[0]).join('; ');
@@ -106,12 +119,19 @@ test('a disabled account learns why at every door, but only with its password', 
 
 test('guessing is throttled, even in parallel, without locking out the same Wi-Fi', async () => {
   const { login, app } = await start();
-  const guesses = await Promise.all(Array.from({ length: 20 }, (_, n) => login('parent', `guess ${n}`)));
+  const guesses = await Promise.all(
+    Array.from({ length: 20 }, (_, n) => login('parent', `guess ${n}`)),
+  );
   expect(guesses.filter(({ status }) => status === 401)).toHaveLength(8);
   expect((await login('parent')).body.code).toBe('too_often');
 
   const payload = { login: 'parent', password: PASSWORD };
-  const fromHome = await app.inject({ method: 'POST', url: '/api/auth/login', payload, remoteAddress: '127.0.0.2' });
+  const fromHome = await app.inject({
+    method: 'POST',
+    url: '/api/auth/login',
+    payload,
+    remoteAddress: '127.0.0.2',
+  });
   expect(fromHome.statusCode).toBe(200);
   for (let parent = 0; parent < 50; parent++) {
     expect((await login('coparent', 'a slip')).status).toBe(401);
@@ -122,7 +142,10 @@ test('guessing is throttled, even in parallel, without locking out the same Wi-F
 test('the language is saved on the account, and a staff write is audited without secrets', async () => {
   const { as, db, ids } = await start();
   expect((await as.teacher.patch('/me', { language: 'ru' })).body.language).toBe('ru');
-  await as.teacher.post('/auth/change-password', { currentPassword: PASSWORD, newPassword: 'a new secret' });
+  await as.teacher.post('/auth/change-password', {
+    currentPassword: PASSWORD,
+    newPassword: 'a new secret',
+  });
   const rows = await db.selectFrom('audit').selectAll().orderBy('id').execute();
   expect(rows).toMatchObject([
     { actorId: ids.teacher, action: 'PATCH /me', detail: { body: { language: 'ru' } } },

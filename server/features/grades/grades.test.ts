@@ -4,12 +4,17 @@ import { startServer, TODAY } from '../../testing/server';
 async function start() {
   const server = await startServer();
   const { as, ids } = server;
-  const subjectId = (await as.admin.post('/subjects', { name: { az: 'Nitq', ru: 'Речь' } })).body.id;
+  const subjectId = (await as.admin.post('/subjects', { name: { az: 'Nitq', ru: 'Речь' } })).body
+    .id;
   return {
     ...server,
     subjectId,
     grade: (date, ...entries) =>
-      as.teacher.put('/grades', { subjectId, date, entries: entries.map((entry) => ({ childId: ids.child, ...entry })) }),
+      as.teacher.put('/grades', {
+        subjectId,
+        date,
+        entries: entries.map((entry) => ({ childId: ids.child, ...entry })),
+      }),
     read: async (path) => (await as.parent.get(`/children/${ids.child}/${path}`)).body,
   };
 }
@@ -24,7 +29,9 @@ test('a parent sees the latest value, the entries, and corrections as edited', a
     { value: 5, comment: 'Bold', edited: true },
     { value: 3, comment: 'Shy', edited: false },
   ]);
-  expect((await read('days/today')).timeline).toMatchObject([{ kind: 'grade', value: 5, edited: true }]);
+  expect((await read('days/today')).timeline).toMatchObject([
+    { kind: 'grade', value: 5, edited: true },
+  ]);
 
   await grade(TODAY, { value: null });
   expect((await read('subjects')).items).toMatchObject([{ value: 3 }]);

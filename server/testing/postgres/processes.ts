@@ -13,9 +13,14 @@ test('a teacher on one process reaches a parent on another', async () => {
   const childId = parent.me.children[0].id;
   const live = await openSocket(other.url, parent.token);
 
-  await teacher.put(`/children/${childId}/attendance/2025-03-12`, { status: 'present', arrivedAt: '08:40' });
+  await teacher.put(`/children/${childId}/attendance/2025-03-12`, {
+    status: 'present',
+    arrivedAt: '08:40',
+  });
   expect(await live.waitFor('attendance.changed')).toMatchObject({ childId, date: '2025-03-12' });
-  expect((await parent.get(`/children/${childId}/days/today`)).body.attendance.arrivedAt).toBe('08:40');
+  expect((await parent.get(`/children/${childId}/days/today`)).body.attendance.arrivedAt).toBe(
+    '08:40',
+  );
 
   await (await one.signIn('admin')).patch(`/users/${parent.me.id}`, { status: 'disabled' });
   expect(await live.closed).toBe(4403);
@@ -60,12 +65,17 @@ test('a lost database gets a clear error, and the server recovers with its live 
 
   proxy.close();
   for (const link of links) link.destroy();
-  expect(await parent.get('/me')).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
+  expect(await parent.get('/me')).toMatchObject({
+    status: 503,
+    body: { code: 'database_unavailable' },
+  });
 
   proxy.listen(port, '127.0.0.1');
   // The socket may have missed events, so it is closed and the app catches up.
   await stale.closed;
   const live = await openSocket(server.url, parent.token);
-  await teacher.put(`/children/${parent.me.children[0].id}/attendance/2025-03-12`, { status: 'absent' });
+  await teacher.put(`/children/${parent.me.children[0].id}/attendance/2025-03-12`, {
+    status: 'absent',
+  });
   expect(await live.waitFor('attendance.changed')).toBeTruthy();
 }, 120_000);

@@ -8,7 +8,7 @@ import { startServer } from '../server';
 
 async function everyId(client, path) {
   const ids = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const { body } = await client.get(cursor ? `${path}?cursor=${cursor}` : path);
     ids.push(...body.items.map(({ id }) => id));
     cursor = body.nextCursor;
@@ -37,8 +37,12 @@ test('50 hard kills during writes and uploads lose nothing acknowledged', async 
 
   for (const lifeMs of fc.sample(fc.integer({ min: 100, max: 700 }), { seed: 50, numRuns: 50 })) {
     const writers = [
-      writeUntilKilled(notes, () => teacher().post(notesPath, { clientId: randomUUID(), text: 'Kept' })),
-      writeUntilKilled(photos, async () => teacher().post('/media', await photoForm(albumId, childId))),
+      writeUntilKilled(notes, () =>
+        teacher().post(notesPath, { clientId: randomUUID(), text: 'Kept' }),
+      ),
+      writeUntilKilled(photos, async () =>
+        teacher().post('/media', await photoForm(albumId, childId)),
+      ),
     ];
     await setTimeout(lifeMs);
     await server.stop('SIGKILL');
@@ -48,9 +52,13 @@ test('50 hard kills during writes and uploads lose nothing acknowledged', async 
 
   console.log(`Acknowledged: ${notes.length} notes and ${photos.length} photos`);
   expect(Math.min(notes.length, photos.length)).toBeGreaterThan(0);
-  const stored = new Set([...(await everyId(teacher(), notesPath)), ...(await everyId(teacher(), `/albums/${albumId}/items`))]);
+  const stored = new Set([
+    ...(await everyId(teacher(), notesPath)),
+    ...(await everyId(teacher(), `/albums/${albumId}/items`)),
+  ]);
   expect([...notes, ...photos].filter(({ id }) => !stored.has(id))).toEqual([]);
-  for (const { publicId } of photos) expect((await teacher().get(`/files/${publicId}`)).status).toBe(200);
+  for (const { publicId } of photos)
+    expect((await teacher().get(`/files/${publicId}`)).status).toBe(200);
 }, 600_000);
 
 test('a full database refuses clearly, keeps reading, and recovers', async () => {

@@ -37,14 +37,21 @@ export default function Attachments({ files, onRemove }: Props) {
               onPress={() => (isPicture ? setOpenAt(pictures.indexOf(file)) : openStoredFile(file))}
               action={
                 onRemove && (
-                  <IconButton icon="delete-outline" label={t('removeFile', { name })} disabled={offline} onPress={() => onRemove(file)} />
+                  <IconButton
+                    icon="delete-outline"
+                    label={t('removeFile', { name })}
+                    disabled={offline}
+                    onPress={() => onRemove(file)}
+                  />
                 )
               }
             />
           );
         })}
       </RowGroup>
-      {openAt !== null && <LazyViewer items={pictures} startAt={openAt} onClose={() => setOpenAt(null)} />}
+      {openAt !== null && (
+        <LazyViewer items={pictures} startAt={openAt} onClose={() => setOpenAt(null)} />
+      )}
     </>
   );
 }

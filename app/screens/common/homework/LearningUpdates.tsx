@@ -13,7 +13,8 @@ export default function LearningUpdates() {
     const stop = onFrame('day.changed', () => {
       timer ??= setTimeout(() => {
         timer = undefined;
-        for (const route of [...HOMEWORK_READS, ...GRADE_READS]) void invalidateWhere({ queryKey: [route] });
+        for (const route of [...HOMEWORK_READS, ...GRADE_READS])
+          void invalidateWhere({ queryKey: [route] });
       }, GATHER_MS);
     });
     return () => {

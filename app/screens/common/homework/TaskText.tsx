@@ -10,7 +10,9 @@ export default function TaskText({ task }: { task: HomeworkDetail }) {
   return (
     <Card>
       <Text variant="heading">{task.title}</Text>
-      <Text variant="label" tone="blue">{t('due', { day: format.relativeDay(task.dueDate) })}</Text>
+      <Text variant="label" tone="blue">
+        {t('due', { day: format.relativeDay(task.dueDate) })}
+      </Text>
       {task.body !== '' && <Text>{task.body}</Text>}
       <Text variant="caption" tone="muted">
         {[task.author, task.groupName, task.edited && t('edited')].filter(Boolean).join(' · ')}

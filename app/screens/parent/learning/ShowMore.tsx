@@ -6,5 +6,12 @@ type List = { hasNextPage: boolean; isFetchingNextPage: boolean; loadMore: () =>
 export default function ShowMore({ list }: { list: List }) {
   const kit = useKitWords();
   if (!list.hasNextPage) return null;
-  return <Button variant="secondary" label={kit('loadMore')} busy={list.isFetchingNextPage} onPress={list.loadMore} />;
+  return (
+    <Button
+      variant="secondary"
+      label={kit('loadMore')}
+      busy={list.isFetchingNextPage}
+      onPress={list.loadMore}
+    />
+  );
 }

@@ -10,12 +10,16 @@ export function useHomeworkTile(): TileStatus {
   const format = useFormat();
   const { data = [] } = useChildHomework(useChosenChild()?.id ?? '', 'open');
   const [next] = data;
-  return next ? { subtitle: t('due', { day: format.relativeDay(next.dueDate) }), badge: data.length } : {};
+  return next
+    ? { subtitle: t('due', { day: format.relativeDay(next.dueDate) }), badge: data.length }
+    : {};
 }
 
 export function useGradesTile(): TileStatus {
   const t = useLearningWords();
   const format = useFormat();
   const latest = useChildSubjects(useChosenChild()?.id ?? '').data?.[0];
-  return latest ? { subtitle: t('gradeOf', { subject: format.text(latest.name), value: latest.value }) } : {};
+  return latest
+    ? { subtitle: t('gradeOf', { subject: format.text(latest.name), value: latest.value }) }
+    : {};
 }

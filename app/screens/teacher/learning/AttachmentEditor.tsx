@@ -31,20 +31,30 @@ export default function AttachmentEditor({ task }: { task: HomeworkDetail }) {
     setFailed((all) => all.filter((one) => one.clientId !== clientId));
     await attach
       .mutateAsync({ params: { id: task.id }, form: { clientId }, file })
-      .catch(({ message }: Error) => setFailed((all) => [...all, { clientId, file, reason: message }]));
+      .catch(({ message }: Error) =>
+        setFailed((all) => [...all, { clientId, file, reason: message }]),
+      );
   }
 
   async function handlePick(source: 'library' | 'document') {
-    for (const file of await pickFiles({ source, limit: room })) await send({ clientId: randomUUID(), file });
+    for (const file of await pickFiles({ source, limit: room }))
+      await send({ clientId: randomUUID(), file });
   }
 
   async function handleRemove({ name, publicId }: StoredFile) {
-    if (await confirm({ title: t('removeFile', { name }), confirmLabel: t('remove'), danger: true })) {
+    if (
+      await confirm({ title: t('removeFile', { name }), confirmLabel: t('remove'), danger: true })
+    ) {
       detach.mutate({ params: { id: task.id, publicId } }, toastFailure);
     }
   }
 
-  const shared = { variant: 'secondary', className: 'grow', busy: attach.isPending, disabled: offline || room <= 0 } as const;
+  const shared = {
+    variant: 'secondary',
+    className: 'grow',
+    busy: attach.isPending,
+    disabled: offline || room <= 0,
+  } as const;
   return (
     <>
       <SectionHeading title={t('attachments')} />
@@ -60,8 +70,18 @@ export default function AttachmentEditor({ task }: { task: HomeworkDetail }) {
         />
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <Button {...shared} icon="image-plus" label={t('attachPicture')} onPress={() => handlePick('library')} />
-        <Button {...shared} icon="paperclip" label={t('attachDocument')} onPress={() => handlePick('document')} />
+        <Button
+          {...shared}
+          icon="image-plus"
+          label={t('attachPicture')}
+          onPress={() => handlePick('library')}
+        />
+        <Button
+          {...shared}
+          icon="paperclip"
+          label={t('attachDocument')}
+          onPress={() => handlePick('document')}
+        />
       </View>
     </>
   );

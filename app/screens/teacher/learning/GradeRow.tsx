@@ -16,12 +16,23 @@ export default function GradeRow({ name, mark, error, onChange }: Props) {
   return (
     <View className="gap-2 border-t border-line pt-2">
       <View className="min-h-11 flex-row items-center justify-between gap-2">
-        <Text variant="label" className="shrink">{name}</Text>
+        <Text variant="label" className="shrink">
+          {name}
+        </Text>
         {mark.value && (
-          <IconButton icon="close" label={t('clearFor', { name })} onPress={() => onChange({ value: null, comment: null })} />
+          <IconButton
+            icon="close"
+            label={t('clearFor', { name })}
+            onPress={() => onChange({ value: null, comment: null })}
+          />
         )}
       </View>
-      <Segmented label={name} options={OPTIONS} value={mark.value} onChange={(value) => onChange({ ...mark, value })} />
+      <Segmented
+        label={name}
+        options={OPTIONS}
+        value={mark.value}
+        onChange={(value) => onChange({ ...mark, value })}
+      />
       {mark.value && (
         <TextField
           label={t('commentFor', { name })}

@@ -17,7 +17,13 @@ export default function TaskForm({ task, onSave, onClose }: Props) {
   const { title = '', body = '', dueDate = shiftDate(today(), 1) } = task ?? {};
   const form = useSchemaForm(homeworkFields, { title, body, dueDate });
   return (
-    <FormSheet visible form={form} title={t(task ? 'editTask' : 'newTask')} onSubmit={onSave} onClose={onClose}>
+    <FormSheet
+      visible
+      form={form}
+      title={t(task ? 'editTask' : 'newTask')}
+      onSubmit={onSave}
+      onClose={onClose}
+    >
       <FormText form={form} name="title" label={t('title')} />
       <FormText form={form} name="body" label={t('body')} multiline limit={HOMEWORK_BODY_LIMIT} />
       <FormDate form={form} name="dueDate" label={t('dueDate')} />
