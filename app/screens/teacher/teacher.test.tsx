@@ -98,7 +98,7 @@ test('a round keeps its choices while offline, then saves everyone and the excep
   await setOffline(true);
   expect(screen.getByLabelText('Save for 2 children')).toBeDisabled();
   await setOffline(false);
-  fireEvent.press(screen.getByLabelText('Save for 2 children'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Save for 2 children')));
   await screen.findByText('Saved for 2 children');
   expect(api.callsTo('POST /care-entries')[0].body.entries).toMatchObject([
     { childId: 'Aylin', detail: { mood: 'happy' } },
