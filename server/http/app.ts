@@ -28,7 +28,7 @@ const systemEndpoints = (app: FastifyInstance) => [
   publicEndpoint('GET /openapi.json', async () => ({ ...app.swagger() })),
 ];
 
-function useContractSchemas(app: FastifyInstance) {
+function applyContractSchemas(app: FastifyInstance) {
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
     return error ? { error } : { value: data };
@@ -64,7 +64,7 @@ export async function buildApp(context: Context, webRoot?: string) {
     trustProxy: typeof trustProxy === 'number' ? (_, hop) => hop < trustProxy : trustProxy,
     frameworkErrors: sendError,
   });
-  useContractSchemas(app);
+  applyContractSchemas(app);
   takeEmptyJsonBodies(app);
   app.decorateRequest('actor');
   app.setErrorHandler(sendError);
