@@ -12,6 +12,18 @@ export default defineConfig({
       { extends: true, test: { name: 'quick', include: ['{contract,server}/**/*.test.ts'] } },
       { extends: true, test: { name: 'postgres', include: ['server/testing/postgres/*.ts'] } },
       { extends: true, test: { name: 'slow', include: ['server/testing/slow/*.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'hermes',
+          include: ['contract/**/*.test.ts'],
+          setupFiles: ['app/testing/hermesIntl.js'],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'phones', include: ['scripts/phones/*.test.ts'], hookTimeout: 600_000 },
+      },
     ],
   },
 });

@@ -1,14 +1,14 @@
 // react-native-notifications ships no config plugin. This one does what its manual asks for by hand.
+const { readFileSync } = require('node:fs');
 const { readFile, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
 const {
   AndroidConfig,
-  CodeGenerator,
-  withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
 } = require('expo/config-plugins');
+const { withAndroidResource, withSwift } = require('./nativeFiles');
 
 const HEADER = '#import "RNNotifications.h"';
 
@@ -31,22 +31,20 @@ const TOKEN_HOOKS = `  public override func application(
   }
 `;
 
-/** Safe to repeat, and it throws when Expo's template no longer has the anchor. */
-const insertBefore = (src, anchor, tag, newSrc) =>
-  CodeGenerator.mergeContents({ src, anchor, tag, newSrc, offset: 0, comment: '//' }).contents;
+const SILHOUETTE = readFileSync(require.resolve('../assets/silhouette.svg'), 'utf8');
 
-const withDelegateHooks = (config) =>
-  withAppDelegate(config, (mod) => {
-    const launch = /return super\.application\(application, didFinishLaunchingWithOptions/;
-    const started = insertBefore(mod.modResults.contents, launch, 'alerts-start', START);
-    mod.modResults.contents = insertBefore(
-      started,
-      /\/\/ Linking API/,
-      'alerts-token',
-      TOKEN_HOOKS,
-    );
-    return mod;
-  });
+/** The library looks for this name. The launcher's icon would show as a blank square. */
+const STATUS_ICON = {
+  path: 'drawable/notification_icon.xml',
+  xml: `<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="24dp" android:height="24dp" android:viewportWidth="60" android:viewportHeight="60">
+  <group android:translateX="-24" android:translateY="-24">
+    <path android:fillColor="#FFFFFFFF" android:fillType="evenOdd"
+      android:pathData="${/ d="([^"]+)"/.exec(SILHOUETTE)[1]}" />
+  </group>
+</vector>
+`,
+};
 
 /** The pod is Objective-C without a module map, so Swift sees it through the bridging header. */
 const withBridgingImport = (config) =>
@@ -70,7 +68,9 @@ const withPushEntitlement = (config) =>
 
 module.exports = (config) =>
   withPlugins(config, [
-    withDelegateHooks,
+    [withSwift, { tag: 'alerts-start', code: START }],
+    [withSwift, { tag: 'alerts-token', code: TOKEN_HOOKS, anchor: /\/\/ Linking API/ }],
+    [withAndroidResource, STATUS_ICON],
     withBridgingImport,
     withPushEntitlement,
     [AndroidConfig.Permissions.withPermissions, ['android.permission.POST_NOTIFICATIONS']],
