@@ -78,10 +78,12 @@ export const mediaRoutes = defineRoutes({
   },
   'POST /albums': {
     summary: 'Create an album for a group or for one child',
-    body: newAlbum.refine(({ groupId, childId }) => !groupId !== !childId, {
-      message: 'album_owner_invalid',
-      path: ['groupId'],
-    }),
+    body: newAlbum
+      .extend({ clientId: id.optional() })
+      .refine(({ groupId, childId }) => !groupId !== !childId, {
+        message: 'album_owner_invalid',
+        path: ['groupId'],
+      }),
     reply: album,
   },
   'GET /albums/:id': { summary: 'One album', params: idParams, reply: album },
