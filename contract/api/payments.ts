@@ -79,6 +79,8 @@ export type StatementMonth = Statement['months'][number];
 const childChargeOut = monthBalanceOut.extend({
   id: z.string(),
   name: z.string(),
+  /** Tells namesakes apart. */
+  birthDate: dateOut,
   branchId: z.string(),
 });
 export type ChildCharge = z.infer<typeof childChargeOut>;

@@ -14,17 +14,35 @@ const DIALECTS = {
   az: {
     separator: ';',
     decimal: ',',
-    headings: ['Uşaq', 'Filial', 'Ay', 'Hesablanıb', 'Ödənilib', 'Qalıq', 'Status'],
+    headings: ['Uşaq', 'Filial', 'Ay', 'Hesablanıb', 'Ödənilib', 'Qalıq', 'Status', 'Doğum tarixi'],
   },
   en: {
     separator: ',',
     decimal: '.',
-    headings: ['Child', 'Branch', 'Month', 'Charged', 'Paid', 'Left to pay', 'Status'],
+    headings: [
+      'Child',
+      'Branch',
+      'Month',
+      'Charged',
+      'Paid',
+      'Left to pay',
+      'Status',
+      'Date of birth',
+    ],
   },
   ru: {
     separator: ';',
     decimal: ',',
-    headings: ['Ребёнок', 'Филиал', 'Месяц', 'Начислено', 'Оплачено', 'Остаток', 'Статус'],
+    headings: [
+      'Ребёнок',
+      'Филиал',
+      'Месяц',
+      'Начислено',
+      'Оплачено',
+      'Остаток',
+      'Статус',
+      'Дата рождения',
+    ],
   },
 };
 
@@ -45,13 +63,14 @@ export async function exportCharges(
   let cursor: string | undefined;
   do {
     const page = await readCharges(db, actor, filter, { cursor, size: ROWS_AT_A_TIME });
-    for (const { name, branchId, month, due, paid, remainder, status } of page.items) {
+    for (const { name, birthDate, branchId, month, due, paid, remainder, status } of page.items) {
       lines.push([
         ...[name, pickText(branchNames.get(branchId), language), formatMonth(month, language)].map(
           textCell,
         ),
         ...[due, paid, remainder].map((money) => money.replace('.', decimal)),
         STATUS_NAMES[status][language],
+        birthDate,
       ]);
     }
     cursor = page.nextCursor ?? undefined;

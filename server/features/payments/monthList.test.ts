@@ -54,10 +54,10 @@ test('the export has a byte order mark and each language’s separators', async 
       await as.branchAdmin.get(`/charges/export?month=2025-03&show=unpaid&language=${language}`)
     ).bytes.toString();
   expect(await exported('en')).toBe(
-    '\ufeffChild,Branch,Month,Charged,Paid,Left to pay,Status\r\n"Aylin Əliyeva","branch","March 2025",300.00,150.50,149.50,Partial\r\n',
+    '\ufeffChild,Branch,Month,Charged,Paid,Left to pay,Status,Date of birth\r\n"Aylin Əliyeva","branch","March 2025",300.00,150.50,149.50,Partial,2021-06-15\r\n',
   );
   expect(await exported('ru')).toContain(
-    '\r\n"Aylin Əliyeva";"branch";"март 2025";300,00;150,50;149,50;Частично\r\n',
+    '\r\n"Aylin Əliyeva";"branch";"март 2025";300,00;150,50;149,50;Частично;2021-06-15\r\n',
   );
 });
 

@@ -35,6 +35,7 @@ export async function readCharges(
       'sortKey',
       'firstName',
       'lastName',
+      'birthDate',
       'branchId',
       'month',
       'amount',
@@ -46,6 +47,7 @@ export async function readCharges(
     items: items.map((row) => ({
       id: row.id,
       name: fullName(row),
+      birthDate: row.birthDate,
       branchId: row.branchId,
       ...balanceOf(row, actor.today),
     })),

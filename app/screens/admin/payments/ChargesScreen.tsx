@@ -1,4 +1,5 @@
 import type { ChargeFilter } from '@kp/contract/api/payments';
+import { formatDateDigits } from '@kp/contract/rules/dateWords';
 import { toQepik } from '@kp/contract/rules/money';
 import { monthOf } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
@@ -11,6 +12,7 @@ import MonthStepper from '../../../components/MonthStepper';
 import { toast } from '../../../components/overlays';
 import { useFormat, useToday } from '../../../i18n';
 import { usePaymentWords } from '../../../i18n/words/payments';
+import { usePeopleWords } from '../../../i18n/words/people';
 import { useRecordWords } from '../../../i18n/words/records';
 import { useExportCharges } from '../../../queries/chargesExport';
 import { usePagedQuery, useRouteQuery } from '../../../queries/routes';
@@ -42,6 +44,7 @@ function MonthTotals({ month, branchId }: Pick<ChargeFilter, 'month' | 'branchId
 
 export default function ChargesScreen() {
   const t = usePaymentWords();
+  const people = usePeopleWords();
   const words = useRecordWords();
   const format = useFormat();
   const navigation = useNavigation();
@@ -105,6 +108,7 @@ export default function ChargesScreen() {
         }
         columns={[
           { title: words('child'), text: (charge) => charge.name },
+          { title: people('birthDate'), text: (charge) => formatDateDigits(charge.birthDate) },
           { title: words('branch'), text: (charge) => nameOf(charge.branchId) },
           { title: t('charged'), text: (charge) => format.money(charge.due), phone: 'hidden' },
           { title: t('paid'), text: (charge) => format.money(charge.paid), phone: 'hidden' },

@@ -45,13 +45,14 @@ test('the month’s list shows who owes and opens the child', async () => {
     replies: {
       'GET /console/choices': { branches: [], groups: [], courses: [] },
       'GET /charges': {
-        items: [{ ...march, id: childId, name: 'Aylin Əliyeva' }],
+        items: [{ ...march, id: childId, name: 'Aylin Əliyeva', birthDate: '2021-06-15' }],
         nextCursor: null,
       },
       'GET /charges/totals': { ...sums, unpaidCount: 1 },
     },
   });
   expect(await screen.findByText('1 child has not paid in full')).toBeOnTheScreen();
+  expect(await screen.findByText(/15\.06\.2021/)).toBeOnTheScreen();
   fireEvent.press(await screen.findByText('Aylin Əliyeva'));
   expect(navigations).toMatchObject([{ name: 'ChildPayments', params: { childId } }]);
 });

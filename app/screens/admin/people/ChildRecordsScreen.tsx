@@ -71,7 +71,6 @@ export default function ChildRecordsScreen() {
         {
           title: t('birthDate'),
           text: (child) => formatDateDigits(child.birthDate),
-          phone: 'hidden',
         },
         {
           title: t('parents'),

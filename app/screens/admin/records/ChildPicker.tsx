@@ -1,4 +1,5 @@
 import type { ChildRecord } from '@kp/contract/api/people';
+import { formatDateDigits } from '@kp/contract/rules/dateWords';
 import { fullName } from '@kp/contract/rules/names';
 import Avatar from '../../../components/Avatar';
 import { useRecordWords } from '../../../i18n/words/records';
@@ -22,9 +23,11 @@ export default function ChildPicker(props: Props) {
       query={query}
       rowOf={(child) => ({
         title: fullName(child),
-        subtitle: [branches.nameOf(child.branchId), ...child.groups.map(({ name }) => name)].join(
-          ' · ',
-        ),
+        subtitle: [
+          formatDateDigits(child.birthDate),
+          branches.nameOf(child.branchId),
+          ...child.groups.map(({ name }) => name),
+        ].join(' · '),
         leading: <Avatar name={child.firstName} />,
       })}
     />
