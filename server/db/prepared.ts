@@ -1,7 +1,27 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import {
+  OperationNodeTransformer,
+  type Compilable,
+  type CompiledQuery,
+  type KyselyPlugin,
+  type ValueNode,
+} from 'kysely';
 import type { Db } from './tables/index';
 
 const SLOT = '\0slot:';
+
+const slotOf = (value: unknown) =>
+  typeof value === 'string' && value.startsWith(SLOT) ? value.slice(SLOT.length) : null;
+
+// SQLite plans a statement again at every run when a bound value could match a partial index.
+class ConstantsInPlace extends OperationNodeTransformer {
+  protected override transformValue(node: ValueNode): ValueNode {
+    return slotOf(node.value) ? node : { ...node, immediate: true };
+  }
+}
+const constantsInPlace: KyselyPlugin = {
+  transformQuery: ({ node }) => new ConstantsInPlace().transformNode(node),
+  transformResult: async ({ result }) => result,
+};
 
 /**
  * Builds and compiles a hot query once. `build` gets markers in place of its arguments, so it
@@ -15,11 +35,8 @@ export function prepared<Args extends Record<string, string>, Row>(
   return async (db: Db, args: Args): Promise<Row[]> => {
     if (!compiled) {
       const markers = new Proxy({} as Args, { get: (_, name) => SLOT + String(name) });
-      const query = build(db, markers).compile();
-      const slots = query.parameters.map((value) =>
-        typeof value === 'string' && value.startsWith(SLOT) ? value.slice(SLOT.length) : null,
-      );
-      compiled = { query, slots };
+      const query = build(db.withPlugin(constantsInPlace), markers).compile();
+      compiled = { query, slots: query.parameters.map(slotOf) };
     }
     const { query, slots } = compiled;
     const parameters = slots.map((slot, index) => (slot ? args[slot] : query.parameters[index]));

@@ -50,6 +50,8 @@ export function openSqlite(source: string | Buffer) {
   // WAL alone does not sync each commit, and an acknowledged write must survive a power cut.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Twice the default, since reading random children's days touches many pages.
+  file.pragma('cache_size = -32000');
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
