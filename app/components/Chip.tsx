@@ -1,9 +1,12 @@
+import { View } from 'react-native';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
 type Props = {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
@@ -14,6 +17,7 @@ type Props = {
 
 export default function Chip({
   label,
+  detail,
   onPress,
   selected = false,
   icon,
@@ -26,7 +30,7 @@ export default function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={detail ? `${label} · ${detail}` : label}
       aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
@@ -34,9 +38,16 @@ export default function Chip({
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${ground}`}
     >
       {shownIcon && <Icon name={shownIcon} size={18} tone={tone} />}
-      <Text variant="label" tone={tone} className="shrink">
-        {label}
-      </Text>
+      <View className="shrink">
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" weight="regular" tone={tone} className="-mt-0.5">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }

@@ -17,15 +17,19 @@ type Props = {
   children?: ReactNode;
 };
 
-/** What the longest Russian label needs. With less room, figures go two to a line. */
-const FIGURE_WIDTH = 72;
+/** What the longest Russian label needs. With less room, each figure takes only its own width. */
+const EVEN_WIDTH = 72;
+/** With less than this for each, figures go two to a line. */
+const PACKED_WIDTH = 60;
 const SIDE_ROOM = 68;
 
 export default function HeroCard({ hue, icon, title, subtitle, figures = [], children }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const tone = `on-${hue}` as const;
   const room = Math.min(width, WIDTHS.column) - SIDE_ROOM;
-  const columns = room / figures.length >= FIGURE_WIDTH * fontScale ? figures.length : 2;
+  const share = room / figures.length / fontScale;
+  const columns = share >= PACKED_WIDTH ? figures.length : 2;
+  const packed = share >= PACKED_WIDTH && share < EVEN_WIDTH;
   return (
     <Gradient hue={hue} watermark={icon} className="gap-3 p-3.5">
       <View className="flex-row items-center gap-3">
@@ -43,14 +47,14 @@ export default function HeroCard({ hue, icon, title, subtitle, figures = [], chi
       </View>
       {figures.length > 0 && (
         <View
-          className={`flex-row flex-wrap gap-y-3 rounded-xl py-2.5 ${hue === 'amber' ? 'bg-white/25' : 'bg-black/15'}`}
+          className={`flex-row gap-y-3 rounded-xl py-2.5 ${packed ? '' : 'flex-wrap'} ${hue === 'amber' ? 'bg-white/25' : 'bg-black/15'}`}
         >
           {figures.map((figure, index) => (
             <View
               key={figure.label}
               accessible
               className={`grow items-center gap-0.5 px-0.5 ${index % columns ? 'border-l border-white/20' : ''}`}
-              style={{ width: `${Math.floor(100 / columns)}%` }}
+              style={packed ? { flexShrink: 1 } : { width: `${Math.floor(100 / columns)}%` }}
             >
               <Icon name={figure.icon} size={20} tone={tone} />
               <Text variant="label" weight="black" tone={tone} center>

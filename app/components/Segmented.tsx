@@ -22,6 +22,9 @@ export default function Segmented<Value extends string | number>({
   disabled,
   tabs,
 }: SegmentedProps<Value>) {
+  // Four short words fit a small phone's line when packed close. Longer ones wrap either way.
+  const packed = options.length > 3 && options.every((option) => option.label.length < 10);
+  const padding = packed ? 'px-[3px]' : 'px-2';
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -40,7 +43,7 @@ export default function Segmented<Value extends string | number>({
             aria-label={option.label}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-[52px] grow items-center justify-center rounded-[14px] px-2 py-1.5 ${chosen ? 'bg-amber-from' : ''}`}
+            className={`min-h-11 min-w-[52px] grow items-center justify-center rounded-[14px] py-1.5 ${padding} ${chosen ? 'bg-amber-from' : ''}`}
           >
             {option.icon && <Icon name={option.icon} tone={tone} />}
             <Text variant="caption" weight={chosen ? 'black' : 'bold'} tone={tone} center>

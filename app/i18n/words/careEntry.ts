@@ -94,7 +94,7 @@ export const useCareEntryWords = defineWords('careEntry', {
     sleep: 'Сон',
     mood: 'Настроение',
     toilet: 'Туалет',
-    everyone: 'Все в саду ({{total}})',
+    everyone: 'Все, кто в саду ({{total}})',
     notHere: 'Сейчас не в саду',
     nobody: 'Записывать пока некого',
     nobodyText: 'Сначала отметьте приход детей в списке группы.',

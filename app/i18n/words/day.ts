@@ -113,7 +113,7 @@ export const useDayWords = defineWords('day', {
     ateHalf: 'Съедена примерно половина.',
     ateLittle: 'Съедено немного.',
     ateNothing: 'Ничего не съедено.',
-    sleptSentence: 'Сон — {{duration}}.',
+    sleptSentence: 'Сон\u00a0— {{duration}}.',
     happySentence: 'Настроение весёлое.',
     calmSentence: 'Настроение ровное.',
     sadSentence: 'Настроение грустное.',

@@ -186,7 +186,7 @@ export const useRosterWords = defineWords('roster', {
     excuse: 'Принять',
     markAbsent: 'Пропуск',
     forChild: '{{action}}: {{name}}',
-    checkInAll: 'Пришли все, кого ждём ({{total}})',
+    checkInAll: 'Все пришли ({{total}})',
     checkInThem: 'Отметить приход',
     markThem: 'Отметить пропуск',
     restAbsent: 'Отметить пропуск всем, кого ждём',

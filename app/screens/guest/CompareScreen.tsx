@@ -51,6 +51,20 @@ function ColumnHeads({ branches }: { branches: Branch[] }) {
   );
 }
 
+/** An entry of several lines is named by its first. */
+function Entry({ text }: { text: string }) {
+  const [name, ...rest] = text.split('\n');
+  if (rest.length === 0) return text;
+  return (
+    <>
+      <Text variant="caption" weight="bold" tone="ink">
+        {name}
+      </Text>
+      {`\n${rest.join('\n')}`}
+    </>
+  );
+}
+
 function Comparison({ branches }: { branches: Branch[] }) {
   const t = useCostWords();
   const format = useFormat();
@@ -76,7 +90,7 @@ function Comparison({ branches }: { branches: Branch[] }) {
                 weight={place === 0 ? 'black' : 'regular'}
                 tone="ink"
               >
-                {line}
+                <Entry text={line} />
               </Text>
             ))}
             {best && <Pill hue="green" label={t('lowest')} />}

@@ -43,7 +43,7 @@ test('it gives the state, a summary and the timeline, and shares them without th
 
   expect(await screen.findByText('At kindergarten since 08:40')).toBeTruthy();
   expect(screen.getByText(/^Ate about half\. Slept 1\sh 30\smin\.$/)).toBeTruthy();
-  expect(screen.getByText('Dovğa · less than usual')).toBeTruthy();
+  expect(screen.getByText('Less than usual · Dovğa')).toBeTruthy();
 
   press('Share the day');
   const [[{ message }]] = share.mock.calls;

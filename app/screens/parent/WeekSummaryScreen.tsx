@@ -11,7 +11,7 @@ import {
 import { useState } from 'react';
 import EmptyState from '../../components/EmptyState';
 import QueryView from '../../components/QueryView';
-import { useFormat, useToday } from '../../i18n';
+import { useFormat, useNow, useToday } from '../../i18n';
 import { useDayWords } from '../../i18n/words/day';
 import { useTodayWords } from '../../i18n/words/today';
 import { useWeek } from '../../queries/day';
@@ -32,7 +32,8 @@ const placeOf = (time: string) =>
 const sumOf = (days: DayInBrief[], key: 'meals' | 'eatenHalves' | 'sleepMinutes') =>
   days.reduce((sum, day) => sum + day[key], 0);
 
-function stayOf({ attendance }: DayInBrief): Bar | null {
+/** Today's bar grows until the child leaves. A past day without a check-out gets no length. */
+function stayOf({ date, attendance }: DayInBrief, now: ReturnType<typeof useNow>): Bar | null {
   if (!attendance) return null;
   const { status, arrivedAt, leftAt } = attendance;
   if (!arrivedAt) {
@@ -40,14 +41,16 @@ function stayOf({ attendance }: DayInBrief): Bar | null {
     return { to: 0, lines: [sign], spoken: useDayWords.t(`${status}Mark`) };
   }
   const lines = leftAt ? [arrivedAt, leftAt] : [arrivedAt];
-  return { from: placeOf(arrivedAt), to: placeOf(leftAt ?? arrivedAt), lines };
+  const until = leftAt ?? (date === now.date ? now.time : arrivedAt);
+  return { from: placeOf(arrivedAt), to: placeOf(until), lines };
 }
 
 function WeekCharts({ week }: { week: DayInBrief[] }) {
   const t = useTodayWords();
   const names = useDayWords();
   const format = useFormat();
-  const { present, absent, excused } = countMarks(week, useToday());
+  const now = useNow();
+  const { present, absent, excused } = countMarks(week, now.date);
   const hasRecords = (day: DayInBrief) => day.status || day.meals || day.sleepMinutes;
   if (!week.some(hasRecords)) return <EmptyState icon="chart-bar" title={t('emptyWeek')} />;
 
@@ -66,7 +69,7 @@ function WeekCharts({ week }: { week: DayInBrief[] }) {
         icon="calendar-check"
         hue="green"
         days={days}
-        barOf={stayOf}
+        barOf={(day) => stayOf(day, now)}
       />
       <WeekChart
         title={names('sleep')}

@@ -64,6 +64,14 @@ describe('the day', () => {
     expect((await dayOf()).lastRecordedDate).toBe('2025-03-07');
   });
 
+  test('going home stands above a nap that ended in the same minute', async () => {
+    const { attend, care, dayOf } = await startDay();
+    await attend(TODAY, { ...here, leftAt: '14:30', pickedUpBy: 'Sevil' });
+    await care(TODAY, '14:30', 'sleep', { start: '13:00', end: '14:30' });
+    const kinds = (await dayOf()).timeline.map(({ kind }) => kind);
+    expect(kinds).toEqual(['departure', 'sleep', 'arrival']);
+  });
+
   test('records form one timeline, newest first, with authors and comments', async () => {
     const { ids, attend, care, dayOf } = await startDay();
     await attend(TODAY, { ...here, leftAt: '14:50', pickedUpBy: 'Sevil' });

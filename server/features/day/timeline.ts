@@ -90,8 +90,13 @@ const learningItems = ({ grades, homework }: DayParts): TimelineItem[] => [
 /** Newest first. Within one minute the order of the day holds: an arrival, then what followed it. */
 export function timelineOf(parts: DayParts, instantOf: InstantOf): TimelineItem[] {
   const visits = parts.visits.sort((a, b) => a.position - b.position);
+  const doors = visits.flatMap((visit) => visitItems(visit, instantOf));
+  // Going home closes its minute, so it stands above the nap that it ended.
+  const last = doors.at(-1);
+  const placeOf = (item: TimelineItem) =>
+    item === last && item.kind === 'departure' ? `${item.at.slice(0, 16)}:60` : item.at;
   return [
-    ...visits.flatMap((visit) => visitItems(visit, instantOf)),
+    ...doors,
     ...parts.care.map((entry) => careItem(entry, parts.usual)),
     ...runningNapItems(parts, instantOf),
     ...photoItems(parts.files),
@@ -99,5 +104,5 @@ export function timelineOf(parts: DayParts, instantOf: InstantOf): TimelineItem[
     ...parts.notes.map(noteItemOf),
   ]
     .reverse()
-    .sort((a, b) => (a.at < b.at ? 1 : -Number(a.at > b.at)));
+    .sort((a, b) => (placeOf(a) < placeOf(b) ? 1 : -Number(placeOf(a) > placeOf(b))));
 }

@@ -35,7 +35,11 @@ export function useWording() {
       return price === null ? t('askPrice') : t(unitOf(offer), { price: format.money(price) });
     },
     summary: (course: Course) =>
-      dotted(ages(course), course.dayLength && t(course.dayLength), languages(course.languages)),
+      dotted(
+        ages(course),
+        course.dayLength && t(course.dayLength),
+        languageCodes(course.languages),
+      ),
     fit(range: AgeRange, age: number) {
       const fit = fitOf(range, age);
       if (fit.kind !== 'later') return t(fit.kind);

@@ -39,7 +39,8 @@ export function describeItem(item: TimelineItem, day: Pick<Day, 'menu'>, format:
     case 'meal': {
       const { meal, portion } = item.detail;
       const dishes = format.text(day.menu?.meals.find((served) => served.meal === meal)?.items);
-      const detail = dotted(dishes, item.compared && t(item.compared));
+      // Next to the portion, since after the dishes it would seem to be about them.
+      const detail = dotted(item.compared && format.capitalise(t(item.compared)), dishes);
       return { icon: CARE_ICONS.meal, hue: 'amber', title: dotted(t(meal), t(portion)), detail };
     }
     case 'sleep': {

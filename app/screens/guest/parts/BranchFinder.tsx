@@ -88,7 +88,10 @@ export default function BranchFinder({ branches }: { branches: Branch[] }) {
     const candidates =
       saved.length > 1
         ? saved
-        : [...new Set([...saved, ...found.branches, ...branches])].slice(0, 2);
+        : [...new Set([...saved, ...found.branches, ...branches])].slice(
+            0,
+            Math.max(2, found.branches.length),
+          );
     navigation.navigate('Compare', {
       ids: candidates
         .slice(0, 3)

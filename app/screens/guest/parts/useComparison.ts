@@ -44,9 +44,15 @@ export function useComparison(branches: Branch[], age: number | null): Compariso
   return [
     { title: cost('lowestFee'), cells: fees },
     row(t('programmes'), ({ suitable }) =>
-      suitable.map(
-        (item) =>
-          `${format.text(item.title)}\n${item.monthlyPrice ? format.money(item.monthlyPrice) : t('askPrice')}`,
+      suitable.map(({ title, dayLength, monthlyPrice, places }) =>
+        [
+          format.text(title),
+          dayLength && t(dayLength),
+          places === 'waiting' && t(places),
+          monthlyPrice ? format.money(monthlyPrice) : t('askPrice'),
+        ]
+          .filter(Boolean)
+          .join('\n'),
       ),
     ),
     row(t('places'), ({ places }) => [places && t(places)]),

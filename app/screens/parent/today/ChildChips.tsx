@@ -9,7 +9,6 @@ import { useDay } from '../../../queries/day';
 import { chooseChild, type LinkedChild } from '../../../stores/chosenChild';
 import { useMe } from '../../../stores/session';
 import { STATE_LOOKS } from '../../common/day/dayText';
-import { dotted } from '../../common/day/itemText';
 
 function ChildChip({ child, selected }: { child: LinkedChild; selected: boolean }) {
   const t = useDayWords();
@@ -21,7 +20,8 @@ function ChildChip({ child, selected }: { child: LinkedChild; selected: boolean 
       role="radio"
       selected={selected}
       icon={day?.unreadNote && !selected ? 'note-alert' : look?.icon}
-      label={dotted(child.firstName, look && t(look.short))}
+      label={child.firstName}
+      detail={look && t(look.short)}
       onPress={() => chooseChild(child.id)}
     />
   );

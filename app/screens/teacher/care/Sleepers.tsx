@@ -10,7 +10,6 @@ import RowGroup from '../../../components/RowGroup';
 import { useFormat, useNow } from '../../../i18n';
 import { useCareEntryWords } from '../../../i18n/words/careEntry';
 import { useRosterWords } from '../../../i18n/words/roster';
-import { dotted } from '../../common/day/itemText';
 import { ChildFace } from '../roster/ChildMarks';
 import { firstNamesOf } from '../roster/rosterText';
 import CareSheet from './CareSheet';
@@ -41,7 +40,7 @@ export default function Sleepers({ asleep }: { asleep: RosterChild[] }) {
       <Row
         key={child.id}
         title={fullName(child)}
-        subtitle={dotted(words('asleepSince', { time: nap.start }), length)}
+        subtitle={[words('asleepSince', { time: nap.start }), length].filter(Boolean).join('\n')}
         leading={<ChildFace child={child} />}
         onPress={() => setTyping(child)}
         action={
