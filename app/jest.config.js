@@ -19,7 +19,11 @@ const project = (platform) => {
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/deviceMocks.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/testing/deviceMocks.js',
+      '<rootDir>/testing/hermesIntl.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: {
       [script]: [

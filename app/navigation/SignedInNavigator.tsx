@@ -10,7 +10,7 @@ import Navigator from './Navigator';
 
 const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
 
-function planFor(role: Role) {
+export function planFor(role: Role) {
   const mine = <Item extends { roles: Role[] }>(pick: (area: Area) => Item[] | undefined) =>
     AREAS.flatMap((area) => pick(area) ?? []).filter((item) => item.roles.includes(role));
   return {

@@ -4,7 +4,11 @@ import type { CredentialStore } from './credentialStore';
 // Readable while the phone is locked, and never restored onto another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-const read = async (key: string) => JSON.parse((await SecureStore.getItemAsync(key)) ?? 'null');
+/** What the keystore cannot decrypt counts as missing, so that signing in can replace it. */
+const read = (key: string) =>
+  SecureStore.getItemAsync(key)
+    .then((stored) => JSON.parse(stored ?? 'null'))
+    .catch(() => null);
 const write = (key: string, value: unknown) =>
   SecureStore.setItemAsync(key, JSON.stringify(value), OPTIONS);
 

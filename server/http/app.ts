@@ -23,7 +23,7 @@ const EXPO_DEV_SERVER = /^http:\/\/(localhost|127\.0\.0\.1):8081$/;
 const systemEndpoints = (app: FastifyInstance) => [
   publicEndpoint('GET /health', async ({ db, settings }) => {
     await sql`select 1`.execute(db);
-    return { status: 'ok' as const, demo: settings.kind === 'demo' };
+    return { status: 'ok' as const, demo: settings.kind === 'demo', sentryDsn: settings.sentryDsn };
   }),
   publicEndpoint('GET /openapi.json', async () => ({ ...app.swagger() })),
 ];

@@ -1,4 +1,5 @@
 import type { Branch } from '@kp/contract/api/catalogue';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +50,7 @@ export default function Gallery({ branch }: { branch: Branch }) {
           aria-label={t('photos')}
           onRequestClose={close}
         >
+          <StatusBar style="light" />
           <View className="flex-1 bg-ink" style={{ paddingTop: top }}>
             <View className="absolute right-4 z-10" style={{ top: top + 12 }}>
               <IconButton variant="white" icon="close" label={kit('close')} onPress={close} />
