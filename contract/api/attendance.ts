@@ -46,6 +46,8 @@ const rosterChildOut = z.object({
   id: z.string(),
   firstName: z.string(),
   lastName: z.string(),
+  /** Only beside a namesake. */
+  namesakeBirthDate: dateOut.optional(),
   photoId: z.string().nullable(),
   allergies: z.string(),
   parents: z.array(z.object({ name: z.string(), relation: z.string() })),

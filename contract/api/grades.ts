@@ -35,6 +35,8 @@ const gradeSheet = z.object({
       id: z.string(),
       firstName: z.string(),
       lastName: z.string(),
+      /** Only beside a namesake. */
+      namesakeBirthDate: dateOut.optional(),
       value: z.literal(GRADE_VALUES).nullable(),
       comment: z.string().nullable(),
     }),

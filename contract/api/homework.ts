@@ -32,7 +32,14 @@ const homeworkDetail = task.extend({
   attachments: z.array(storedFile),
   /** Only the children whom the caller may see. */
   statuses: z.array(
-    z.object({ childId: z.string(), firstName: z.string(), lastName: z.string(), state }),
+    z.object({
+      childId: z.string(),
+      firstName: z.string(),
+      lastName: z.string(),
+      /** Only beside a namesake. */
+      namesakeBirthDate: dateOut.optional(),
+      state,
+    }),
   ),
 });
 export type HomeworkDetail = z.infer<typeof homeworkDetail>;

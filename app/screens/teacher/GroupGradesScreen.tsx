@@ -1,4 +1,4 @@
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { isCalendarDate, type CalendarDate } from '@kp/contract/rules/time';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
@@ -60,7 +60,7 @@ function Marksheet({ groupId, subjectId, date, marks, errorOf, onChange, onPickD
           {children.map(({ id, value, comment, ...child }) => (
             <GradeRow
               key={id}
-              name={fullName(child)}
+              name={listedName(child)}
               mark={marks[id] ?? { value, comment }}
               error={errorOf(id)}
               onChange={(mark) => onChange({ ...marks, [id]: mark })}

@@ -1,6 +1,6 @@
 import type { Roster, RosterChild } from '@kp/contract/api/attendance';
 import { napForm } from '@kp/contract/api/care';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { hasSlept, whoIs } from '@kp/contract/rules/roster';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -114,7 +114,7 @@ function NapRoom({ roster }: { roster: Roster }) {
             {awake.map((child) => (
               <CheckboxRow
                 key={child.id}
-                title={fullName(child)}
+                title={listedName(child)}
                 subtitle={napsOf(child) || t('noNap')}
                 leading={<ChildFace child={child} />}
                 value={ticked.includes(child.id)}

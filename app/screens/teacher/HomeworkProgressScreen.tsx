@@ -1,6 +1,6 @@
 import type { HomeworkDetail } from '@kp/contract/api/homework';
 import { DONE_STATES } from '@kp/contract/rules/homework';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import { useOffline } from '../../components/connection';
@@ -33,7 +33,7 @@ function Progress({ task }: { task: HomeworkDetail }) {
     <RowGroup>
       {task.statuses.map(({ childId, state, ...child }) => {
         const { icon, hue, label } = lookOf(state, task.dueDate);
-        const name = fullName(child);
+        const name = listedName(child);
         const isConfirmed = state === 'confirmed';
         const params = { id: childId, homeworkId: task.id };
         const body = { state: isConfirmed ? 'assigned' : 'confirmed' } as const;

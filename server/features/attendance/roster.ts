@@ -1,5 +1,6 @@
 import type { Roster, RosterChild } from '@kp/contract/api/attendance';
 import type { NoteKind } from '@kp/contract/api/notes';
+import { markNamesakes } from '@kp/contract/rules/namesakes';
 import { weekdayOf, type CalendarDate } from '@kp/contract/rules/time';
 import type { Actor } from '../../access/actor';
 import { enrolledOn, seesChild } from '../../access/visibility';
@@ -9,14 +10,16 @@ import { entriesOf, napsOf } from '../care/reads';
 import { attendanceOf } from './reads';
 
 const selectChildren = (db: Db) =>
-  db.selectFrom('children').select(['id', 'firstName', 'lastName', 'photoId', 'allergies']);
+  db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'lastName', 'birthDate', 'photoId', 'allergies']);
 
 async function linesOf(
   db: Db,
   query: ReturnType<typeof selectChildren>,
   date: CalendarDate,
 ): Promise<RosterChild[]> {
-  const children = await query.orderBy('sortKey').orderBy('id').execute();
+  const children = markNamesakes(await query.orderBy('sortKey').orderBy('id').execute());
   if (children.length === 0) return [];
   const ids = children.map(({ id }) => id);
   const [recordOf, entries, naps, parents, notices, unread] = await Promise.all([

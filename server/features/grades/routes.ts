@@ -1,3 +1,4 @@
+import { markNamesakes } from '@kp/contract/rules/namesakes';
 import { EVERYONE, STAFF } from '../../access/actor';
 import { onChild, onGroup } from '../../access/rules';
 import { enrolledOn } from '../../access/visibility';
@@ -68,7 +69,7 @@ export const gradesEndpoints: Endpoint[] = [
           .on('subjectId', '=', query.subjectId)
           .on('date', '=', query.date),
       )
-      .select(['children.id', 'firstName', 'lastName', 'value', 'comment'])
+      .select(['children.id', 'firstName', 'lastName', 'birthDate', 'value', 'comment'])
       .where('children.id', 'in', members)
       .orderBy('sortKey')
       .execute();
@@ -81,7 +82,7 @@ export const gradesEndpoints: Endpoint[] = [
       .orderBy('date', 'desc')
       .limit(RECENT_DATES)
       .execute();
-    return { children, gradedDates: dates.map(({ date }) => date) };
+    return { children: markNamesakes(children), gradedDates: dates.map(({ date }) => date) };
   }),
 
   endpoint('GET /children/:id/subjects', onChild(EVERYONE, byId), async ({ db, params }) => {

@@ -1,5 +1,6 @@
 import type { HomeworkDetail } from '@kp/contract/api/homework';
 import { DONE_STATES, type HomeworkTab } from '@kp/contract/rules/homework';
+import { markNamesakes } from '@kp/contract/rules/namesakes';
 import { sql } from 'kysely';
 import type { Viewer } from '../../access/actor';
 import { seesChild } from '../../access/visibility';
@@ -29,7 +30,7 @@ export async function readHomework(db: Db, viewer: Viewer, id: string): Promise<
   const statuses = await db
     .selectFrom('homeworkStatuses')
     .innerJoin('children', 'children.id', 'homeworkStatuses.childId')
-    .select(['childId', 'firstName', 'lastName', 'state'])
+    .select(['childId', 'firstName', 'lastName', 'birthDate', 'state'])
     .where('homeworkId', '=', id)
     .where(seesChild(viewer, 'children.id'))
     .orderBy('sortKey')
@@ -37,7 +38,7 @@ export async function readHomework(db: Db, viewer: Viewer, id: string): Promise<
   return {
     ...task,
     edited: task.editedAt !== null,
-    statuses,
+    statuses: markNamesakes(statuses),
     attachments: await attachmentsOf(db, id),
   };
 }

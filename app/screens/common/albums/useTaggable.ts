@@ -1,4 +1,4 @@
-import { fullName } from '@kp/contract/rules/names';
+import { briefName } from '@kp/contract/rules/namesakes';
 import { useRouteQuery } from '../../../queries/routes';
 import { useToday } from '../../../i18n';
 
@@ -8,9 +8,7 @@ export function useTaggable(groupId?: string | null) {
   const roster = useRouteQuery('GET /groups/:id/roster/:date', { params }, { enabled: !!groupId });
   const children = roster.data?.children.map((child, _, all) => ({
     id: child.id,
-    name: all.some((other) => other !== child && other.firstName === child.firstName)
-      ? fullName(child)
-      : child.firstName,
+    name: briefName(child, all),
     here: child.attendance?.status === 'present',
   }));
   return { ...roster, data: children };

@@ -2,7 +2,7 @@ import type { RosterChild } from '@kp/contract/api/attendance';
 import { careForm, type CareEntry, type RunningNap } from '@kp/contract/api/care';
 import { CARE_NOTE_LIMIT, mealAt, type CareType } from '@kp/contract/rules/care';
 import { CARE_TERMS } from '@kp/contract/rules/careWords';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
@@ -76,7 +76,7 @@ export default function CareSheet(props: Props) {
       visible
       form={form}
       title={t(nap ? 'realEndTitle' : type)}
-      subtitle={dotted(fullName(child), format.relativeDay(date))}
+      subtitle={dotted(listedName(child), format.relativeDay(date))}
       onSubmit={handleSave}
       onClose={onClose}
     >

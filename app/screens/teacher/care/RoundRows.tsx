@@ -1,6 +1,6 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
 import { CARE_TERMS } from '@kp/contract/rules/careWords';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { choiceOf, pendingIn, recordedIn, type Round } from '@kp/contract/rules/roster';
 import RowGroup from '../../../components/RowGroup';
 import { now, useFormat } from '../../../i18n';
@@ -31,7 +31,7 @@ export default function RoundRows({ round, who, onPick }: Props) {
     return (
       <PickRow
         key={child.id}
-        label={fullName(child)}
+        label={listedName(child)}
         detail={values ? t(isMeal ? 'recordedAt' : 'last', values) : undefined}
         leading={!isMeal && <ChildFace child={child} size={32} />}
         options={optionsOf(round.type, format)}

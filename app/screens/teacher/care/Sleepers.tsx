@@ -1,7 +1,7 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
 import type { RunningNap } from '@kp/contract/api/care';
 import { napMinutes, needsRealEnd } from '@kp/contract/rules/care';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import { confirm } from '../../../components/overlays';
@@ -39,7 +39,7 @@ export default function Sleepers({ asleep }: { asleep: RosterChild[] }) {
     return (
       <Row
         key={child.id}
-        title={fullName(child)}
+        title={listedName(child)}
         subtitle={[words('asleepSince', { time: nap.start }), length].filter(Boolean).join('\n')}
         leading={<ChildFace child={child} />}
         onPress={() => setTyping(child)}
@@ -48,7 +48,7 @@ export default function Sleepers({ asleep }: { asleep: RosterChild[] }) {
             compact
             variant={forgotten ? 'primary' : 'secondary'}
             label={action}
-            spokenLabel={words('forChild', { action, name: fullName(child) })}
+            spokenLabel={words('forChild', { action, name: listedName(child) })}
             disabled={disabled}
             onPress={() => (forgotten ? setTyping(child) : wake([child]))}
           />

@@ -4,7 +4,7 @@ import {
   type RosterChild,
 } from '@kp/contract/api/attendance';
 import { ATTENDANCE_STATUSES } from '@kp/contract/rules/attendance';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import type { CalendarDate, ClockTime } from '@kp/contract/rules/time';
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -82,7 +82,7 @@ export default function AttendanceSheet({ child, date, visitId, leavingAt, onClo
       visible
       form={form}
       title={t(leavingAt ? 'checkOut' : 'attendance')}
-      subtitle={dotted(fullName(child), format.relativeDay(date))}
+      subtitle={dotted(listedName(child), format.relativeDay(date))}
       onSubmit={handleSave}
       onClose={onClose}
     >

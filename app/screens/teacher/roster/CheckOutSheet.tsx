@@ -1,5 +1,5 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { formatRelation } from '@kp/contract/rules/relations';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useState } from 'react';
@@ -44,7 +44,7 @@ export default function CheckOutSheet({ child, date, onPickUp, onClose }: Props)
     onPickUp(seen, person);
   };
   return (
-    <Sheet visible title={t('whoPicksUp')} subtitle={fullName(child)} onClose={onClose}>
+    <Sheet visible title={t('whoPicksUp')} subtitle={listedName(child)} onClose={onClose}>
       <RowGroup>
         {pickup?.person ? (
           <Row

@@ -1,6 +1,6 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
 import type { Tap } from '@kp/contract/rules/attendance';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { presenceOf, type Presence } from '@kp/contract/rules/roster';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useState } from 'react';
@@ -52,7 +52,7 @@ export default function NextTap({ child, date, inRow }: Props) {
           variant={presence === 'expected' && kind === 'checkIn' ? 'primary' : 'secondary'}
           icon={kind === 'checkOut' ? 'logout' : undefined}
           label={labels[kind]}
-          spokenLabel={t('forChild', { action: labels[kind], name: fullName(child) })}
+          spokenLabel={t('forChild', { action: labels[kind], name: listedName(child) })}
           className={inRow ? 'min-w-[76px]' : 'grow'}
           onPress={() => handlePress(kind)}
         />

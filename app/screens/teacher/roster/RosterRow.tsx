@@ -1,5 +1,5 @@
 import type { RosterChild } from '@kp/contract/api/attendance';
-import { fullName } from '@kp/contract/rules/names';
+import { listedName } from '@kp/contract/rules/namesakes';
 import { presenceOf } from '@kp/contract/rules/roster';
 import type { CalendarDate } from '@kp/contract/rules/time';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +26,7 @@ export default memo(function RosterRow({
   const { allergies, pickup, unreadNotes } = child;
   return (
     <Row
-      title={fullName(child)}
+      title={listedName(child)}
       subtitle={stateOf(child, date)}
       leading={<ChildFace child={child} />}
       action={<NextTap child={child} date={date} inRow />}

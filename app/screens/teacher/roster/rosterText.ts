@@ -1,5 +1,6 @@
 import type { Roster, RosterChild } from '@kp/contract/api/attendance';
 import { CARE_TERMS } from '@kp/contract/rules/careWords';
+import { briefName } from '@kp/contract/rules/namesakes';
 import { lackingAt, presenceOf, whoIs } from '@kp/contract/rules/roster';
 import type { CalendarDate, ClockTime } from '@kp/contract/rules/time';
 import type { Format } from '../../../i18n';
@@ -10,7 +11,7 @@ const { t } = useRosterWords;
 const MOST_NAMES = 3;
 
 export const firstNamesOf = (children: readonly RosterChild[]) =>
-  children.map(({ firstName }) => firstName).join(', ');
+  children.map((child) => briefName(child, children)).join(', ');
 
 /** Where a child is, in a few words. */
 export function stateOf(child: RosterChild, date: CalendarDate) {
