@@ -4,7 +4,7 @@ import { request } from '../services/api';
 import { findHeld, holdForUpload, releaseHeld } from '../services/files/folders';
 import type { PickedFile } from '../services/files/picked';
 import { createSendQueue, type Queued } from '../services/sendQueue';
-import { sendText } from '../services/sendText';
+import { deliverText } from '../services/deliverText';
 import { acceptMessage } from './messages';
 
 export type Unsent = Queued<{ text: string; photo?: PickedFile }>;
@@ -27,7 +27,7 @@ export const messageQueue = createSendQueue<Unsent['payload']>(
     acceptMessage(
       await (photo
         ? sendPhoto(conversationId, clientId, photo)
-        : sendText({ conversationId, clientId, text })),
+        : deliverText({ conversationId, clientId, text })),
     ),
 );
 

@@ -1,5 +1,6 @@
-import type { Message, Side } from '../api/chat';
 import type { Role } from '../api/values';
+
+type Numbered = { id: string; seq: number };
 
 export const MESSAGE_LIMIT = 4000;
 
@@ -9,16 +10,19 @@ const CATCH_UP_OVERLAP_MS = 60_000;
 export const catchUpFrom = (asOf: string) =>
   new Date(Date.parse(asOf) - CATCH_UP_OVERLAP_MS).toISOString();
 
-export const sideOf = (role: Role): Side => (role === 'parent' ? 'parent' : 'staff');
+export const sideOf = (role: Role) => (role === 'parent' ? 'parent' : 'staff');
 
 /** Both lists as one, oldest first, with repeats dropped by id. */
-export const mergeMessages = (known: readonly Message[], arrived: readonly Message[]) =>
+export const mergeMessages = <Message extends Numbered>(
+  known: readonly Message[],
+  arrived: readonly Message[],
+) =>
   [...new Map([...known, ...arrived].map((message) => [message.id, message])).values()].sort(
     (a, b) => a.seq - b.seq,
   );
 
 /** The newest messages that follow one another, so that what was missed never hides in a gap. */
-export function unbrokenTail(messages: readonly Message[]) {
+export function unbrokenTail<Message extends Numbered>(messages: readonly Message[]) {
   const start = messages.findLastIndex(
     (message, index) => messages[index - 1]?.seq !== message.seq - 1,
   );

@@ -7,11 +7,11 @@ import AlbumsScreen from '../parent/AlbumsScreen';
 import GroupAlbumsScreen from '../teacher/GroupAlbumsScreen';
 import UploadScreen from '../teacher/UploadScreen';
 import AlbumScreen from './AlbumScreen';
-import { pickFiles } from './files/pickFiles';
+import { chooseFiles } from './files/chooseFiles';
 // Compiled here, so that no test waits for it.
 import './files/Viewer';
 
-jest.mock('./files/pickFiles', () => ({ pickFiles: jest.fn() }));
+jest.mock('./files/chooseFiles', () => ({ chooseFiles: jest.fn() }));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-video', () => {
   const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }) };
@@ -101,7 +101,7 @@ test('offline, a teacher can look but not add', async () => {
 
 test('before an upload, it says which files no parent would see', async () => {
   const file = (name) => ({ uri: `file:///${name}`, name, type: 'photo' });
-  pickFiles.mockResolvedValue([file('one.jpg'), file('two.jpg')]);
+  chooseFiles.mockResolvedValue([file('one.jpg'), file('two.jpg')]);
   await renderScreen(UploadScreen, { as: 'teacher', replies, params: { groupId: 'group-1' } });
   await press('Gallery');
   await press('Everyone here');

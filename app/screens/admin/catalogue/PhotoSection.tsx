@@ -14,7 +14,7 @@ import { useCatalogueWords } from '../../../i18n/words/catalogue';
 import { useCatalogueAdminWords } from '../../../i18n/words/catalogueAdmin';
 import { useKitWords } from '../../../i18n/words/kit';
 import { useCatalogueWrite } from '../../../queries/catalogueAdmin';
-import { pickFiles, type PickedFile } from '../../common/files/pickFiles';
+import { chooseFiles, type PickedFile } from '../../common/files/chooseFiles';
 import PrivatePicture from '../../common/files/PrivatePicture';
 import AddHeading from './AddHeading';
 import { reportFailure } from './reportFailure';
@@ -88,7 +88,7 @@ export default function PhotoSection({ branch: { id, photos } }: { branch: Branc
         addLabel={t('addPhotos')}
         hint={t('photosHint')}
         busy={room <= 0 || Boolean(progress)}
-        onAdd={async () => upload(await pickFiles({ source: 'library', limit: room }))}
+        onAdd={async () => upload(await chooseFiles({ source: 'library', limit: room }))}
       />
       {progress && (
         <ProgressBar

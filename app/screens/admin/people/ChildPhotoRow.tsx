@@ -8,7 +8,7 @@ import Row from '../../../components/Row';
 import { useFormat, useToday } from '../../../i18n';
 import { usePeopleWords } from '../../../i18n/words/people';
 import { usePeopleWrite } from '../../../queries/people';
-import { pickFiles } from '../../common/files/pickFiles';
+import { chooseFiles } from '../../common/files/chooseFiles';
 import { attempt } from '../records/attempt';
 import ChildAvatar from './ChildAvatar';
 
@@ -29,7 +29,7 @@ export default function ChildPhotoRow({ child }: { child: ChildRecord }) {
   ] as const;
   const handleChoose = async (source: (typeof options)[number]['value']) => {
     if (source === 'remove') return attempt(() => remove({ params }));
-    const [file] = await pickFiles({ source });
+    const [file] = await chooseFiles({ source });
     if (!file) return;
     setSending(true);
     await attempt(() => upload({ params, form: {}, file }));

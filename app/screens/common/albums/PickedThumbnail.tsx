@@ -2,7 +2,7 @@ import { wholeSeconds } from '@kp/contract/rules/media';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
-import type { PickedFile } from '../files/pickFiles';
+import type { PickedFile } from '../files/chooseFiles';
 import { VideoTile } from '../files/Thumbnail';
 
 type Props = { file: PickedFile | null; fit?: 'cover' | 'contain' };

@@ -10,7 +10,7 @@ import { useChatWords } from '../../../i18n/words/chat';
 import { useFileWords } from '../../../i18n/words/files';
 import { messageQueue, queuePhoto } from '../../../queries/messageQueue';
 import { createUserStore } from '../../../stores/userStore';
-import { pickFiles } from '../files/pickFiles';
+import { chooseFiles } from '../files/chooseFiles';
 import Composer from '../thread/Composer';
 import { useSayTyping } from './presence';
 
@@ -38,7 +38,7 @@ export default function MessageComposer({ conversationId }: { conversationId: st
     useDrafts.setState({ [conversationId]: undefined });
   };
   const handleSource = async (source: 'camera' | 'library') => {
-    for (const photo of await pickFiles({ source, limit: PHOTOS_AT_ONCE })) {
+    for (const photo of await chooseFiles({ source, limit: PHOTOS_AT_ONCE })) {
       await queuePhoto(conversationId, photo).catch(() =>
         toast(useFileWords.t('pickFailed'), { failed: true }),
       );

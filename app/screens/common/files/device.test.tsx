@@ -9,7 +9,7 @@ import { dismissToast, useOverlays } from '../../../components/overlays';
 import { signOut } from '../../../services/account';
 import { startApp } from '../../../testing/render';
 import { exportFile } from './exportFile';
-import { pickFiles } from './pickFiles';
+import { chooseFiles } from './chooseFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -73,7 +73,7 @@ describe('picking', () => {
         asset('long.mov', { type: 'video', duration: 61_000 }),
       ],
     });
-    const files = await pickFiles({ source: 'library', video: true, limit: 9 });
+    const files = await chooseFiles({ source: 'library', video: true, limit: 9 });
     expect(files.map(({ name, type }) => `${name} ${type}`)).toEqual([
       'fine.heic photo',
       'minute.mov video',
@@ -85,7 +85,7 @@ describe('picking', () => {
 
   test('the camera stops a video at one minute, and backing out says nothing', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
-    expect(await pickFiles({ source: 'camcorder' })).toEqual([]);
+    expect(await chooseFiles({ source: 'camcorder' })).toEqual([]);
     expect(ImagePicker.launchCameraAsync.mock.calls[0][0]).toMatchObject({
       mediaTypes: ['videos'],
       videoMaxDuration: 60,
@@ -102,7 +102,7 @@ describe('picking', () => {
       mimeType: 'application/pdf',
     };
     DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [task] });
-    expect(await pickFiles({ source: 'document' })).toMatchObject([{ type: 'pdf', bytes: 9 }]);
+    expect(await chooseFiles({ source: 'document' })).toMatchObject([{ type: 'pdf', bytes: 9 }]);
   });
 
   test.each([
@@ -110,14 +110,14 @@ describe('picking', () => {
     ['library', 'Allow access to photos'],
   ])('denied: the %s is explained, with a link to settings', async (source, title) => {
     allow(false);
-    const picking = pickFiles({ source });
+    const picking = chooseFiles({ source });
     await expectSettingsOffered(title);
     expect(await picking).toEqual([]);
   });
 
   test('failed: it says so', async () => {
     ImagePicker.launchCameraAsync.mockRejectedValue(new Error('no camera'));
-    expect(await pickFiles({ source: 'camera' })).toEqual([]);
+    expect(await chooseFiles({ source: 'camera' })).toEqual([]);
     expect(overlays().message).toMatchObject({ failed: true });
   });
 });

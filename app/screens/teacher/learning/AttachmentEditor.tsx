@@ -12,7 +12,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { useKitWords } from '../../../i18n/words/kit';
 import { useLearningWords } from '../../../i18n/words/learning';
 import { useAttach, useDetach } from '../../../queries/homework';
-import { pickFiles, type PickedFile } from '../../common/files/pickFiles';
+import { chooseFiles, type PickedFile } from '../../common/files/chooseFiles';
 import Attachments from '../../common/homework/Attachments';
 import { toastFailure } from '../../common/homework/toastFailure';
 
@@ -37,7 +37,7 @@ export default function AttachmentEditor({ task }: { task: HomeworkDetail }) {
   }
 
   async function handlePick(source: 'library' | 'document') {
-    for (const file of await pickFiles({ source, limit: room }))
+    for (const file of await chooseFiles({ source, limit: room }))
       await send({ clientId: randomUUID(), file });
   }
 

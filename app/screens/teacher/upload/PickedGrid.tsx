@@ -10,7 +10,7 @@ import { useMediaWords } from '../../../i18n/words/media';
 import PickedThumbnail from '../../common/albums/PickedThumbnail';
 import TagBadge from '../../common/albums/TagBadge';
 import TagChips from '../../common/albums/TagChips';
-import type { PickedFile } from '../../common/files/pickFiles';
+import type { PickedFile } from '../../common/files/chooseFiles';
 
 /** `childIds` is set once a file is tagged apart from the rest. */
 export type Picked = { file: PickedFile; childIds?: string[] };

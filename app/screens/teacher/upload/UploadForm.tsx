@@ -19,7 +19,7 @@ import { queueUploads, useTransfer } from '../../../services/files/uploadQueue';
 import { useMe } from '../../../stores/session';
 import TagChips from '../../common/albums/TagChips';
 import { useAlbumTitle } from '../../common/albums/useAlbumTitle';
-import { pickFiles } from '../../common/files/pickFiles';
+import { chooseFiles } from '../../common/files/chooseFiles';
 import AlbumChoice from './AlbumChoice';
 import PickedGrid, { type Picked } from './PickedGrid';
 
@@ -50,7 +50,7 @@ export default function UploadForm({ groupId, fixedAlbum }: Props) {
   });
 
   async function handlePick(source: (typeof SOURCES)[number]['source']) {
-    const files = await pickFiles({ source, video: true, limit: PICK_LIMIT });
+    const files = await chooseFiles({ source, video: true, limit: PICK_LIMIT });
     setPicked((before) => [...before, ...files.map((file) => ({ file }))]);
   }
 

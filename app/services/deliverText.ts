@@ -29,7 +29,7 @@ const overSocket = (outgoing: Outgoing) =>
  * Sends over the socket. If that settles nothing, the same `clientId` goes by HTTP, which stores
  * nothing twice and words any refusal.
  */
-export async function sendText(outgoing: Outgoing): Promise<Message> {
+export async function deliverText(outgoing: Outgoing): Promise<Message> {
   const author = currentUser()?.id;
   const acknowledged = await overSocket(outgoing);
   if (currentUser()?.id !== author) throw signedOutError();

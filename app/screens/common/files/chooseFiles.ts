@@ -10,7 +10,7 @@ import { askForSettings } from './askForSettings';
 export type { PickedFile };
 
 /** The chosen files that can be sent. It tells the person about any that cannot, and why. */
-export async function pickFiles(request: PickRequest): Promise<PickedFile[]> {
+export async function chooseFiles(request: PickRequest): Promise<PickedFile[]> {
   const { t } = useFileWords;
   const { source, limit = 1 } = request;
   const picked = await pickOnDevice(request).catch(() => {
