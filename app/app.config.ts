@@ -8,18 +8,15 @@ const PROFILES = {
   production: { name: 'Kindergarten Parent', idSuffix: '' },
 };
 
-const {
-  APP_PROFILE: profile = 'development',
-  APP_ID = 'az.kindergarten.parent',
-  APP_BUILD = '1',
-  EXPO_PUBLIC_API_URL: address = '',
-  GOOGLE_SERVICES_FILE,
-} = process.env;
+const profile = process.env.APP_PROFILE ?? 'development';
+const appId = process.env.APP_ID ?? 'az.kindergarten.parent';
+const build = process.env.APP_BUILD ?? '1';
+const address = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 if (!Object.hasOwn(PROFILES, profile)) {
   throw new Error(`APP_PROFILE must be one of ${Object.keys(PROFILES).join(', ')}.`);
 }
-if (!/^[1-9]\d*$/.test(APP_BUILD)) throw new Error('APP_BUILD must be a whole number from 1.');
+if (!/^[1-9]\d*$/.test(build)) throw new Error('APP_BUILD must be a whole number from 1.');
 if (profile === 'production' && !/^https:\/\/\S+$/.test(address)) {
   throw new Error('A production build needs an https:// address in EXPO_PUBLIC_API_URL.');
 }
@@ -28,7 +25,7 @@ if ((profile === 'preview' || address) && !/^https?:\/\/\S+$/.test(address)) {
 }
 
 const { name, idSuffix } = PROFILES[profile as keyof typeof PROFILES];
-const id = APP_ID + idSuffix;
+const id = appId + idSuffix;
 const allowsHttp = profile !== 'production';
 /** Links to the server's own web addresses open in the app. */
 const linkHosts = address.startsWith('https:') ? [new URL(address).hostname] : [];
@@ -57,7 +54,7 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: id,
-    buildNumber: APP_BUILD,
+    buildNumber: build,
     supportsTablet: true,
     userInterfaceStyle: 'light',
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
@@ -70,8 +67,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: id,
-    versionCode: Number(APP_BUILD),
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    versionCode: Number(build),
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

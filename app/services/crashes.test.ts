@@ -50,7 +50,7 @@ test('a report holds the error’s kind and place, and no name, note, token or i
   await setOffline(false);
   await waitFor(() => expect(received).toHaveLength(1), { timeout: 20_000 });
 
-  const Sentry = require('@sentry/react-native');
+  const Sentry = await import('@sentry/react-native');
   Sentry.setUser({ username: 'Leyla' });
   Sentry.addBreadcrumb({ data: { url: `/api/ws?token=access-1` } });
   await ErrorUtils.getGlobalHandler()({ child: 'Aylin', [CHILD_ID]: 'has a fever' }, true);
