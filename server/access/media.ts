@@ -14,13 +14,12 @@ const runsAlbumOfItem = (viewer: Viewer) => sql<SqlBool>`exists (select 1 from "
 
 /**
  * A row of `mediaItems` shows to whoever sees a child tagged in it. An untagged one is for the
- * album's staff, and an administrator of the album sees every one.
+ * album's staff.
  */
 export function seesItem(viewer: Viewer) {
   const tags = sql`select 1 from "mediaTags" "vm" where "vm"."itemId" = "mediaItems"."id"`;
   const tagged = sql<SqlBool>`exists (${tags} and ${seesChild(viewer, 'vm.childId')})`;
   if (viewer.role === 'parent') return tagged;
-  if (viewer.role === 'admin') return sql<SqlBool>`(${runsAlbumOfItem(viewer)} or ${tagged})`;
   return sql<SqlBool>`(${tagged} or (not exists (${tags}) and ${runsAlbumOfItem(viewer)}))`;
 }
 

@@ -150,6 +150,25 @@ test('a child who moves takes their photos to the new teacher, and the family ke
   expect(await list(as.parent, items)).toHaveLength(2);
 });
 
+test('a branch’s administrator loses the photos of a child who left for another branch', async () => {
+  const { as, ids, db, add, list, items, statusOfFile } = await start();
+  const photos = [await add(ids.child), await add(ids.child, ids.classmate), await add()];
+  const opened = (client) => Promise.all(photos.map((item) => statusOfFile(client, item)));
+  expect(await opened(as.branchAdmin)).toEqual([200, 200, 200]);
+  await db
+    .updateTable('children')
+    .set({ branchId: ids.otherBranch })
+    .where('id', '=', ids.child)
+    .execute();
+
+  expect(await opened(as.branchAdmin)).toEqual([404, 200, 200]);
+  expect(await opened(as.otherAdmin)).toEqual([200, 200, 404]);
+  expect(await opened(as.admin)).toEqual([200, 200, 200]);
+  expect(idsOf(await list(as.branchAdmin, items)).sort()).toEqual(idsOf(photos.slice(1)).sort());
+  expect((await as.branchAdmin.delete(`/media/${photos[0].id}`)).status).toBe(404);
+  expect((await as.admin.delete(`/media/${photos[0].id}`)).status).toBe(200);
+});
+
 test('deleting removes the bytes, and only an empty album can go', async () => {
   const { as, ids, album, add, context, statusOfFile } = await start();
   const item = await add(ids.child);
