@@ -10,7 +10,7 @@ const CATCH_UP_OVERLAP_MS = 60_000;
 export const catchUpFrom = (asOf: string) =>
   new Date(Date.parse(asOf) - CATCH_UP_OVERLAP_MS).toISOString();
 
-export const sideOf = (role: Role) => (role === 'parent' ? 'parent' : 'staff');
+export const sideOf = (role: Role): 'parent' | 'staff' => (role === 'parent' ? 'parent' : 'staff');
 
 /** Both lists as one, oldest first, with repeats dropped by id. */
 export const mergeMessages = <Message extends Numbered>(
