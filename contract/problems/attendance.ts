@@ -38,6 +38,12 @@ export const attendanceProblems = defineProblems({
     en: 'That day has not come yet. It can only be marked as excused.',
     ru: 'Этот день ещё не наступил. Можно отметить только уважительную причину.',
   },
+  day_before_birth: {
+    status: 400,
+    az: 'Bu tarix uşağın doğum tarixindən əvvəldir. Seçilmiş günü və doğum tarixini yoxlayın.',
+    en: 'That day is before the child was born. Check the day and the date of birth.',
+    ru: 'Этот день раньше даты рождения ребёнка. Проверьте выбранный день и дату рождения.',
+  },
   day_has_ended: {
     status: 409,
     az: 'Bu, bugünkü siyahı deyil. Uşağın gününü açıb vaxtı daxil edin.',

@@ -66,6 +66,20 @@ describe('typed attendance', () => {
     });
   });
 
+  test('a day before the child’s birth takes no record, but can be cleared', async () => {
+    const { as, ids, db, put, line } = await startClassroom();
+    for (const body of [present({ arrivedAt: '08:40' }), { status: 'excused' }]) {
+      const reply = await put(body, '2021-06-14', as.admin);
+      expect(reply).toMatchObject({ status: 400, body: { code: 'day_before_birth' } });
+    }
+    expect((await line('2021-06-14')).attendance).toBeNull();
+    expect((await put({ status: 'absent' }, '2021-06-15', as.admin)).status).toBe(200);
+
+    await db.updateTable('children').set({ birthDate: '2021-07-15' }).execute();
+    await as.admin.delete(`/children/${ids.child}/attendance/2021-06-15`);
+    expect((await line('2021-06-15')).attendance).toBeNull();
+  });
+
   test('teachers correct for 7 days, administrators always', async () => {
     const { as, ids, put } = await startClassroom();
     for (const date of ['2025-03-04', '2025-03-05'])

@@ -74,6 +74,8 @@ export async function reviseAttendance(
       stale.push(childId);
       continue;
     }
+    // Clearing stays possible, for a record left behind by a corrected date of birth.
+    if (draft.status && date < childOf(childId).birthDate) throw new Problem('day_before_birth');
     const after = dayOf(before, draft, stamp);
     await store(change, stamp, after);
     changed.push({ childId, attendance: after });

@@ -9,7 +9,7 @@ import type { Change } from '../../live/change';
 import { found, Problem } from '../../platform/errors';
 
 export type ChildDay = { childId: string; date: CalendarDate };
-export type NamedChild = { id: string; firstName: string; name: string };
+export type NamedChild = { id: string; firstName: string; name: string; birthDate: CalendarDate };
 
 export const childIdsOf = (rows: readonly { childId: string }[]) => rows.map((row) => row.childId);
 
@@ -21,7 +21,7 @@ export async function holdChildren(db: Db, childIds: readonly string[]) {
   );
   const rows = await db
     .selectFrom('children')
-    .select(['id', 'firstName', 'lastName'])
+    .select(['id', 'firstName', 'lastName', 'birthDate'])
     .where('id', 'in', childIds)
     .execute();
   const children = new Map(rows.map((child) => [child.id, { ...child, name: fullName(child) }]));
