@@ -18,11 +18,11 @@ async function* batchesOf(db: Db, table: keyof Tables) {
     return;
   }
   for (let after = 0; ;) {
-    const { rows } = await sql<Row & { place: number }>`select *, rowid as "place"
+    const { rows } = await sql<Row & { rowid: number }>`select *, rowid as "rowid"
       from ${sql.table(table)} where rowid > ${after} order by rowid limit ${BATCH}`.execute(db);
     if (rows.length === 0) return;
-    after = rows.at(-1)?.place ?? 0;
-    yield rows.map(({ place: _place, ...row }) => row as Row);
+    after = rows.at(-1)?.rowid ?? 0;
+    yield rows.map(({ rowid: _rowid, ...row }) => row as Row);
   }
 }
 
