@@ -1,6 +1,11 @@
-import { Share } from 'react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from '../../components/overlays';
+import { useTodayWords } from '../../i18n/words/today';
+import { openShareSheet } from '../../services/handOver';
 
-/** Offers text to the other apps on the device. */
+/** Offers text to other apps. A desktop browser has no share sheet, so there it is copied. */
 export async function share(text: string) {
-  await Share.share({ message: text });
+  if (await openShareSheet(text)) return;
+  await setStringAsync(text);
+  toast(useTodayWords.t('copied'));
 }
