@@ -1,8 +1,8 @@
 import { Text as NativeText } from 'react-native';
 import type { TextProps } from 'react-native';
-import { FONTS } from '../config/fonts';
-import { colorOf, type Tone } from '../config/tokens';
+import type { Tone } from '../config/tokens';
 import { useFormat } from '../i18n';
+import { textStyleOf } from './textStyles';
 
 const VARIANTS = {
   eyebrow: { size: 'text-[12px] leading-[16px] tracking-[1.2px]', weight: 'black', tone: 'muted' },
@@ -47,7 +47,7 @@ export default function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       className={`${look.size} ${center ? 'text-center' : ''} ${className}`}
-      style={[FONTS[weight ?? look.weight], { color: colorOf(tone ?? look.tone) }, style]}
+      style={[textStyleOf(weight ?? look.weight, tone ?? look.tone), style]}
     >
       {variant === 'eyebrow' && typeof children === 'string' ? (
         <Capitals text={children} />

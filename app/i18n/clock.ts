@@ -32,7 +32,14 @@ export function setClock(header: string) {
 
 export const now = () => new Date(Date.now() + useClock.getState().skewMs);
 
-export const localNow = (): LocalTime => toLocal(now(), useClock.getState().offsetMinutes);
+let lastRead: { minute: number; local: LocalTime } | undefined;
+
+/** Read several times in each render of each row, so it is worked out once a minute. */
+export function localNow(): LocalTime {
+  const minute = Math.floor(now().getTime() / MINUTE_MS) + useClock.getState().offsetMinutes;
+  if (lastRead?.minute !== minute) lastRead = { minute, local: toLocal(minute * MINUTE_MS, 0) };
+  return lastRead.local;
+}
 
 export const today = (): CalendarDate => localNow().date;
 
@@ -61,9 +68,7 @@ function onTick(listener: () => void) {
 export const useToday = () => useSyncExternalStore(onTick, today);
 
 /** The institution's date and clock time, renewed each minute. */
-export function useNow(): LocalTime {
-  return { date: useToday(), time: useSyncExternalStore(onTick, () => localNow().time) };
-}
+export const useNow = () => useSyncExternalStore(onTick, localNow);
 
 /** Whether the device's wall clock differs from the institution's, so times need its zone's name. */
 export const useIsAbroad = () =>

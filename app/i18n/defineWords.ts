@@ -1,6 +1,5 @@
 import { LANGUAGES, type TemplateValues } from '@kp/contract/rules/language';
-import { useTranslation } from 'react-i18next';
-import { i18n } from './language';
+import { i18n, useLanguage } from './language';
 
 type CountedKey<Key> = Key extends `${infer Base}_other` ? Base : never;
 type PlainKey<Key> = Exclude<Key, `${string}_${'one' | 'other'}`>;
@@ -33,13 +32,16 @@ export type WordsHook<Key extends string> = {
 export type WordKey<Hook> = Hook extends WordsHook<infer Key> ? PlainKey<Key> : never;
 
 function translator<Key extends string>(namespace: string, language?: string) {
-  return ((key: string, values?: TemplateValues) =>
-    i18n.t(key, {
-      ns: namespace,
-      lng: language,
-      count: values?.count as number | undefined,
-      replace: values,
-    })) as Translate<Key>;
+  // Rows repeat the same few sentences, and i18next searches for each one anew.
+  const plain = new Map<string, string>();
+  return ((key: string, values?: TemplateValues) => {
+    const lng = language ?? i18n.language;
+    const count = values?.count as number | undefined;
+    if (values) return i18n.t(key, { ns: namespace, lng, count, replace: values });
+    const id = `${lng} ${key}`;
+    if (!plain.has(id)) plain.set(id, i18n.t(key, { ns: namespace, lng }));
+    return plain.get(id);
+  }) as Translate<Key>;
 }
 
 /**
@@ -58,7 +60,7 @@ export function defineWords<Key extends string>(
   }
   const t = translator<Key>(namespace);
   function useWords() {
-    return translators.get(useTranslation(namespace).i18n.language) ?? t;
+    return translators.get(useLanguage()) ?? t;
   }
   return Object.assign(useWords, { t });
 }

@@ -21,7 +21,6 @@ import {
   type ClockTime,
   type Month,
 } from '@kp/contract/rules/time';
-import { useMemo } from 'react';
 import { today, useClock, useIsAbroad } from './clock';
 import { currentLanguage, useLanguage } from './language';
 import { useTimeWords } from './words/time';
@@ -81,15 +80,22 @@ function formatterFor(language: Language, offsetMinutes: number) {
 
 export type Format = ReturnType<typeof formatterFor>;
 
-export function useFormat(): Format {
-  const language = useLanguage();
-  const offsetMinutes = useClock((clock) => clock.offsetMinutes);
-  return useMemo(() => formatterFor(language, offsetMinutes), [language, offsetMinutes]);
+const formats = new Map<string, Format>();
+
+function sharedFormat(language: Language, offsetMinutes: number) {
+  const key = `${language} ${offsetMinutes}`;
+  const format = formats.get(key) ?? formatterFor(language, offsetMinutes);
+  formats.set(key, format);
+  return format;
 }
+
+const offsetOf = (clock: { offsetMinutes: number }) => clock.offsetMinutes;
+
+export const useFormat = (): Format => sharedFormat(useLanguage(), useClock(offsetOf));
 
 /** For code outside a component. */
 export const currentFormat = () =>
-  formatterFor(currentLanguage(), useClock.getState().offsetMinutes);
+  sharedFormat(currentLanguage(), useClock.getState().offsetMinutes);
 
 /** `Baku time` when the device is in another zone, otherwise null. */
 export function useZoneNote(): string | null {

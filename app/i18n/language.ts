@@ -2,7 +2,8 @@ import './pluralRules';
 import { isLanguage, LANGUAGES, type Language } from '@kp/contract/rules/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
+import { initReactI18next } from 'react-i18next';
 
 /** Each language under its own name, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -33,7 +34,6 @@ void i18n.use(initReactI18next).init({
 
 export const currentLanguage = () => i18n.language as Language;
 
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
-}
+export const LanguageContext = createContext(currentLanguage());
+
+export const useLanguage = () => useContext(LanguageContext);

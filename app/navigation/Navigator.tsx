@@ -9,7 +9,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useState, type ComponentType, type ReactNode } from 'react';
 import Dock, { dockIcon } from '../components/Dock';
 import { NEUTRALS } from '../config/tokens';
 import { useShellWords } from '../i18n/words/shell';
@@ -25,8 +25,17 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: NEUTRALS.white } };
 
-/** Each area's declaration has already matched a screen's props to its name. */
-function AreaScreen({ screen, route }: { screen: NamedScreen; route: object }) {
+/**
+ * Each area's declaration has already matched a screen's props to its name. Without `memo`, every
+ * move would draw all the covered screens again.
+ */
+const AreaScreen = memo(function AreaScreen({
+  screen,
+  route,
+}: {
+  screen: NamedScreen;
+  route: object;
+}) {
   type AnyScreen = ComponentType<{ route: object }>;
   const Screen = 'component' in screen ? (screen.component as AnyScreen) : null;
   return (
@@ -37,11 +46,11 @@ function AreaScreen({ screen, route }: { screen: NamedScreen; route: object }) {
       )}
     </CrashBoundary>
   );
-}
+});
 
 type Plan = { audience: Audience; screens: NamedScreen[] };
 
-function Tabs({ audience, screens }: Plan) {
+const Tabs = memo(function Tabs({ audience, screens }: Plan) {
   const t = useShellWords();
   const badges = useTabBadges();
   return (
@@ -61,7 +70,7 @@ function Tabs({ audience, screens }: Plan) {
       })}
     </Tab.Navigator>
   );
-}
+});
 
 type Props = Plan & {
   /** What to show for an address: at the start, and for each link or history entry after it. */

@@ -1,6 +1,7 @@
 import type { Branch } from '@kp/contract/api/catalogue';
 import { callUrl } from '@kp/contract/rules/contacts';
 import { View } from 'react-native';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import PageHeader from '../../components/PageHeader';
@@ -72,17 +73,19 @@ function BranchView({ branch }: { branch: Branch }) {
         <HoursRow branch={branch} />
         <PhoneRow phone={branch.phone} />
       </RowGroup>
-      <BranchOffers branch={branch} />
-      {branch.links.length > 0 && (
-        <>
-          <SectionHeading title={tabs('Contacts')} />
-          <RowGroup>
-            {branch.links.map((link) => (
-              <LinkRow key={link.url} link={link} />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      <BelowTheFold>
+        <BranchOffers branch={branch} />
+        {branch.links.length > 0 && (
+          <>
+            <SectionHeading title={tabs('Contacts')} />
+            <RowGroup>
+              {branch.links.map((link) => (
+                <LinkRow key={link.url} link={link} />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </BelowTheFold>
     </>
   );
 }
