@@ -81,7 +81,7 @@ test('a branch hands the call, the route and the question to the phone’s own a
   const maps = Platform.OS === 'ios' ? 'maps://' : 'geo:0,0';
   expect(openURL.mock.calls.flat()).toEqual(['tel:+994125550101', `${maps}?q=T%C9%99briz%2012`]);
 
-  fireEvent.press(screen.getByLabelText('Count in: Junior group'));
+  fireEvent.press(await screen.findByLabelText('Count in: Junior group'));
   fireEvent.press(screen.getByLabelText('Count in: Развозка'));
   expect(screen.getByText('₼540.50 a month')).toBeTruthy();
   fireEvent.press(screen.getByText('Ask'));
