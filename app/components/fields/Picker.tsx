@@ -18,17 +18,17 @@ export default function Picker({ mode, title, initial, onPick, onClose }: Picker
     onClose();
     onPick(toLocal(picked, 0)[mode]);
   };
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...shared}
-        is24Hour
-        firstDayOfWeek={1}
-        onValueChange={(_, picked) => handlePick(picked)}
-        onDismiss={onClose}
-      />
-    );
-  }
+  // Made once: new handlers would put Android's open dialog back to its first value.
+  const [androidDialog] = useState(() => (
+    <DateTimePicker
+      {...shared}
+      is24Hour
+      firstDayOfWeek={1}
+      onValueChange={(_, picked) => handlePick(picked)}
+      onDismiss={onClose}
+    />
+  ));
+  if (Platform.OS === 'android') return androidDialog;
   return (
     <Sheet
       visible

@@ -1,4 +1,5 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { modalGone } from '../modalGone';
 import Sheet, { type SheetProps } from '../Sheet';
 import { confirmDiscard } from './confirmDiscard';
 import SubmitButton from './SubmitButton';
@@ -28,7 +29,12 @@ export default function FormSheet<Input extends FieldValues, Output>({
     onClose();
   };
   const handleClose = async () => {
-    if (!isSubmitting && (!isDirty || (await confirmDiscard()))) finish();
+    if (isSubmitting) return;
+    if (isDirty) {
+      if (!(await confirmDiscard())) return;
+      await modalGone();
+    }
+    finish();
   };
   const handleSave = form.submit(async (values) => {
     await onSubmit(values);

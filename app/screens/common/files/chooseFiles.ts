@@ -1,5 +1,6 @@
 import { mediaProblems } from '@kp/contract/problems/media';
 import { limitProblem } from '@kp/contract/rules/media';
+import { modalGone } from '../../../components/modalGone';
 import { inform, toast } from '../../../components/overlays';
 import { currentLanguage } from '../../../i18n/language';
 import { useFileWords } from '../../../i18n/words/files';
@@ -13,6 +14,9 @@ export type { PickedFile };
 export async function chooseFiles(request: PickRequest): Promise<PickedFile[]> {
   const { t } = useFileWords;
   const { source, limit = 1 } = request;
+  // The source is often chosen in a sheet. A browser must open its picker within the tap.
+  const closing = modalGone();
+  if (closing) await closing;
   const picked = await pickOnDevice(request).catch(() => {
     toast(t('pickFailed'), { failed: true });
     return [];
