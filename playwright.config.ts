@@ -4,7 +4,7 @@ import { browserPath } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   // Each worker runs a browser and a server of its own.
-  workers: '50%',
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   forbidOnly: true,
