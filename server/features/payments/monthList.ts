@@ -12,11 +12,13 @@ const unpaid = sql<SqlBool>`"charges"."paid" < "charges"."amount"`;
 function chargesIn(db: Db, actor: Actor, { month, branchId, show, search }: ChargeFilter) {
   let branches = db.selectFrom('branches').select('id').where(seesBranch(actor, 'branches.id'));
   if (branchId) branches = branches.where('id', '=', branchId);
+  // The cross join and the `|| ''` keep SQLite walking children by name, so a page needs no sort.
   return db
     .selectFrom('children')
-    .innerJoin('charges', 'charges.childId', 'children.id')
+    .crossJoin('charges')
+    .whereRef('charges.childId', '=', 'children.id')
     .where('month', '=', month)
-    .where('children.branchId', 'in', branches)
+    .where(sql<string>`"children"."branchId" || ''`, 'in', branches)
     .where(matchesSearch('children.search', search))
     .$if(show !== 'all', (query) =>
       query.where((eb) => (show === 'unpaid' ? unpaid : eb.not(unpaid))),
