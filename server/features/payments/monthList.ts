@@ -9,16 +9,19 @@ import { balanceOf, sumsOut } from './statement';
 
 const unpaid = sql<SqlBool>`"charges"."paid" < "charges"."amount"`;
 
+function branchesOf(db: Db, actor: Actor, branchId?: string) {
+  const branches = db.selectFrom('branches').select('id').where(seesBranch(actor, 'branches.id'));
+  return branchId ? branches.where('id', '=', branchId) : branches;
+}
+
 function chargesIn(db: Db, actor: Actor, { month, branchId, show, search }: ChargeFilter) {
-  let branches = db.selectFrom('branches').select('id').where(seesBranch(actor, 'branches.id'));
-  if (branchId) branches = branches.where('id', '=', branchId);
   // The cross join and the `|| ''` keep SQLite walking children by name, so a page needs no sort.
   return db
     .selectFrom('children')
     .crossJoin('charges')
     .whereRef('charges.childId', '=', 'children.id')
     .where('month', '=', month)
-    .where(sql<string>`"children"."branchId" || ''`, 'in', branches)
+    .where(sql<string>`"children"."branchId" || ''`, 'in', branchesOf(db, actor, branchId))
     .where(matchesSearch('children.search', search))
     .$if(show !== 'all', (query) =>
       query.where((eb) => (show === 'unpaid' ? unpaid : eb.not(unpaid))),
@@ -63,7 +66,11 @@ export async function readMonthTotals(
   filter: Pick<ChargeFilter, 'month' | 'branchId'>,
 ) {
   const sum = (of: string) => sql<number>`coalesce(sum(${sql.ref(of)}), 0)`;
-  const total = await chargesIn(db, actor, { ...filter, show: 'all' })
+  const total = await db
+    .selectFrom('charges')
+    .innerJoin('children', 'children.id', 'charges.childId')
+    .where('month', '=', filter.month)
+    .where('children.branchId', 'in', branchesOf(db, actor, filter.branchId))
     .select([
       sum('amount').as('amount'),
       sum('paid').as('paid'),
